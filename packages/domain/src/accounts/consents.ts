@@ -1,0 +1,11 @@
+import * as z from 'zod';
+
+export const consentKindSchema = z.enum(['processing', 'checkupLinking', 'outsideAi']);
+export type ConsentKind = z.infer<typeof consentKindSchema>;
+
+/** Raise a version when its wording changes in substance: members are then asked again. */
+export const consentVersions: Record<ConsentKind, number> = {
+  processing: 1,
+  checkupLinking: 1,
+  outsideAi: 1,
+};

@@ -1,0 +1,3 @@
+export * from './address.ts';
+export * from './consents.ts';
+export * from './profile.ts';

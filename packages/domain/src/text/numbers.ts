@@ -1,0 +1,13 @@
+const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/;
+
+/** A number as people type it: `72,5`, `72.5` and `７２.５` are the same; `72abc` is not a number. */
+export function parseDecimal(typed: string): number | undefined {
+  const text = typed.normalize('NFKC').trim();
+  return DECIMAL.test(text) ? Number(text.replace(',', '.')) : undefined;
+}
+
+/** Rounds half away from zero on the decimal digits, so 1.005 gives 1.01. */
+export function roundTo(value: number, decimals: number): number {
+  const scale = 10 ** decimals;
+  return (Math.sign(value) * Math.round(Number((Math.abs(value) * scale).toPrecision(15)))) / scale;
+}

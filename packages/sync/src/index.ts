@@ -1,0 +1,5 @@
+export * from './database.ts';
+export * from './engine.ts';
+export * from './sqlite-dialect.ts';
+export * from './stamps.ts';
+export * from './store.ts';

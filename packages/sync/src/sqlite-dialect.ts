@@ -1,0 +1,51 @@
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type DatabaseConnection,
+  type Dialect,
+  type Driver,
+  type QueryResult,
+} from 'kysely';
+
+export type SqlValue = string | number | null | Uint8Array;
+
+/** One open SQLite connection: expo-sqlite on devices, `node:sqlite` on the server and in tests. */
+export interface SqliteConnection {
+  /** Runs one statement. `changes` may be left out where nothing reads it. */
+  query(sql: string, parameters: readonly SqlValue[]): Promise<{ rows: unknown[]; changes?: number }>;
+  close(): Promise<void>;
+}
+
+/** Kysely hands a SQLite connection to one caller at a time, which is what serialises transactions. */
+export function sqliteDialect(sqlite: SqliteConnection): Dialect {
+  const connection: DatabaseConnection = {
+    async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
+      const { rows, changes } = await sqlite.query(sql, parameters as SqlValue[]);
+      return { rows: rows as R[], ...(changes !== undefined && { numAffectedRows: BigInt(changes) }) };
+    },
+    streamQuery() {
+      throw new Error('Page through rows with a limit instead of streaming them.');
+    },
+  };
+  const run = async (statement: string): Promise<void> => {
+    await connection.executeQuery(CompiledQuery.raw(statement));
+  };
+  const driver: Driver = {
+    init: () => Promise.resolve(),
+    acquireConnection: () => Promise.resolve(connection),
+    releaseConnection: () => Promise.resolve(),
+    beginTransaction: () => run('begin immediate'),
+    commitTransaction: () => run('commit'),
+    // After a full disk SQLite has rolled back by itself, and this error would hide that one.
+    rollbackTransaction: () => run('rollback').catch(() => undefined),
+    destroy: () => sqlite.close(),
+  };
+  return {
+    createDriver: () => driver,
+    createAdapter: () => new SqliteAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}
