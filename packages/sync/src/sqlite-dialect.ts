@@ -18,6 +18,13 @@ export interface SqliteConnection {
   close(): Promise<void>;
 }
 
+/** SQLite does roll back schema changes, so a crash cannot leave half a migration. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
 /** Kysely hands a SQLite connection to one caller at a time, which is what serialises transactions. */
 export function sqliteDialect(sqlite: SqliteConnection): Dialect {
   const connection: DatabaseConnection = {
@@ -44,7 +51,7 @@ export function sqliteDialect(sqlite: SqliteConnection): Dialect {
   };
   return {
     createDriver: () => driver,
-    createAdapter: () => new SqliteAdapter(),
+    createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),
   };

@@ -47,3 +47,11 @@ export const getCampus = defineRoute({
     serverTime: instantSchema,
   }),
 });
+
+export const getHealth = defineRoute({
+  method: 'GET',
+  path: '/healthz',
+  summary: 'Whether the server can reach its database',
+  access: 'public',
+  response: z.object({ status: z.literal('ok') }),
+});

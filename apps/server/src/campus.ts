@@ -1,0 +1,77 @@
+import type { AddressInfo } from 'node:net';
+import type { Clock } from '@campus/domain/time';
+import type { FastifyInstance } from 'fastify';
+import * as allFeatures from './features/index.ts';
+import * as migrations from './migrations/index.ts';
+import { CommandError } from './platform/command.ts';
+import type { Config } from './platform/config.ts';
+import type { Context, Feature } from './platform/context.ts';
+import { migrate, openDatabase, type Database } from './platform/database/index.ts';
+import { createHttpServer } from './platform/http/server.ts';
+import { scheduleJobs } from './platform/jobs.ts';
+import { createLog } from './platform/log.ts';
+import { newId } from './platform/secrets.ts';
+
+export const systemClock: Clock = { now: () => Date.now() };
+
+export type CampusParts = Pick<Context, 'config' | 'mailer'> &
+  Partial<Pick<Context, 'clock' | 'wallClock' | 'log'>>;
+
+/** Anyone can sign in as anyone in a demo, so neither kind of campus may open the other's data. */
+async function claimDatabase(db: Database, config: Config): Promise<void> {
+  const kind = config.demo ? 'demo' : 'real';
+  const state = await db.write(async (tx) => {
+    await tx
+      .insertInto('campus_state')
+      .values({ id: 1, kind, epoch: newId(), published_version: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    return tx.selectFrom('campus_state').select('kind').executeTakeFirstOrThrow();
+  });
+  if (state.kind !== kind) {
+    const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
+    throw new CommandError(
+      `${setting} holds the data of a ${state.kind} campus. Choose another for a ${kind} one.`,
+    );
+  }
+}
+
+/** Opens and migrates the database and starts the features. The caller closes `context.db`. */
+export async function openCampus(parts: CampusParts): Promise<Context> {
+  const { config } = parts;
+  const db = await openDatabase({ dataDir: config.DATA_DIR, databaseUrl: config.DATABASE_URL });
+  try {
+    await migrate(db, { ...migrations });
+    await claimDatabase(db, config);
+    const features = Object.values<Feature>(allFeatures).filter(
+      (feature) => config.demo || !feature.demoOnly,
+    );
+    const log = parts.log ?? createLog(config.LOG_LEVEL);
+    const context: Context = { clock: systemClock, wallClock: systemClock, ...parts, log, db, features };
+    for (const feature of features) await feature.start?.(context);
+    return context;
+  } catch (error) {
+    await db.close();
+    throw error;
+  }
+}
+
+/** Serves requests and runs jobs until SIGINT or SIGTERM, then finishes what is under way. Gives the port. */
+export async function runCampus(context: Context): Promise<number> {
+  const app: FastifyInstance = await createHttpServer(context);
+  const { PORT, HOST } = context.config;
+  await app.listen({ port: PORT, host: HOST }).catch(async (error: NodeJS.ErrnoException) => {
+    await context.db.close();
+    throw error.syscall === 'listen'
+      ? new CommandError(`PORT ${PORT} cannot be used (${error.code}). Set another.`)
+      : error;
+  });
+  const stopJobs = scheduleJobs(context);
+  let stopping: Promise<void> | undefined;
+  const stop = async (): Promise<void> => {
+    await Promise.all([app.close(), stopJobs()]);
+    await context.db.close();
+  };
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));
+  return (app.server.address() as AddressInfo).port;
+}

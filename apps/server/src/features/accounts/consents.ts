@@ -1,0 +1,52 @@
+import { ApiError } from '@campus/contract';
+import { consents, giveConsent, withdrawConsent } from '@campus/contract/accounts';
+import { consentVersions, type ConsentKind } from '@campus/domain/accounts';
+import type { Context } from '../../platform/context.ts';
+import type { Sql } from '../../platform/database/index.ts';
+import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
+import { changeMembers, readMemberRow, type MemberChanges } from '../sync/index.ts';
+
+declare module '../../platform/context.ts' {
+  interface Feature {
+    /** Removes what depended on the consent, in the transaction that withdraws it. */
+    onConsentWithdrawn?(changes: MemberChanges, memberId: string, kind: ConsentKind): Promise<void>;
+  }
+}
+
+export async function hasConsent(db: Sql, memberId: string, kind: ConsentKind): Promise<boolean> {
+  const consent = await readMemberRow(db, memberId, consents, kind);
+  return consent?.version === consentVersions[kind] && consent.withdrawnAt === undefined;
+}
+
+export function recordConsent(
+  changes: MemberChanges,
+  memberId: string,
+  kind: ConsentKind,
+  version: number,
+): void {
+  if (version !== consentVersions[kind]) {
+    throw new ApiError(
+      409,
+      'consent_outdated',
+      'The consent text has changed. Update the app and read it again.',
+    );
+  }
+  changes.put(memberId, consents, kind, { version, givenAt: changes.now });
+}
+
+export const consentEndpoints = (context: Context): Endpoint[] => [
+  endpoint(giveConsent, async ({ params, body, caller }) => {
+    await changeMembers(context, [caller.id], (changes) =>
+      recordConsent(changes, caller.id, params.kind, body.version),
+    );
+    return {};
+  }),
+  endpoint(withdrawConsent, async ({ params: { kind }, caller }) => {
+    await changeMembers(context, [caller.id], async (changes) => {
+      const consent = await readMemberRow(changes.tx, caller.id, consents, kind);
+      if (consent) changes.put(caller.id, consents, kind, { withdrawnAt: changes.now, ...consent });
+      for (const feature of context.features) await feature.onConsentWithdrawn?.(changes, caller.id, kind);
+    });
+    return {};
+  }),
+];

@@ -1,0 +1,116 @@
+import { ApiError } from '@campus/contract';
+import type { Account } from '@campus/contract/accounts';
+import type { Cursor } from '@campus/contract/sync';
+import { HOUR, MINUTE } from '@campus/domain/time';
+import type { FastifyRequest } from 'fastify';
+import { sql, type Selectable } from 'kysely';
+import { batched } from '../../platform/batching.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Tables } from '../../platform/database/index.ts';
+import { signInCookie } from '../../platform/http/cookies.ts';
+import type { Guards } from '../../platform/http/endpoint.ts';
+import { hashToken } from '../../platform/secrets.ts';
+import { stateOf, type Member } from './members.ts';
+import { IDLE_LIMITS } from './sessions.ts';
+
+export interface MemberCaller {
+  id: string;
+  email: string;
+  state: Account['state'];
+  sessionId: string;
+  balance: number;
+  /** The newest versions, read with the sign-in so that a sync with nothing new needs no other query. */
+  heads: Cursor;
+}
+
+declare module '../../platform/http/endpoint.ts' {
+  interface Callers {
+    account: MemberCaller;
+    member: MemberCaller;
+  }
+}
+
+type Found = Pick<
+  Selectable<Tables['sessions']>,
+  'id' | 'token_hash' | 'member_id' | 'device_kind' | 'last_seen_at'
+> &
+  Pick<Member, 'email' | 'balance' | 'version' | 'onboarded_at' | 'deletion_requested_at'> &
+  Pick<Tables['campus_state'], 'epoch' | 'published_version'>;
+
+async function findSessions({ db }: Context, hashes: string[]): Promise<(Found | undefined)[]> {
+  const { rows } = await sql<Found>`
+    select s.id, s.token_hash, s.member_id, s.device_kind, s.last_seen_at, m.email, m.balance, m.version,
+      m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version
+    from ${db.given(
+      { hash: 'text' },
+      hashes.map((hash) => ({ hash })),
+    )}
+      cross join sessions as s cross join members as m cross join campus_state as c
+    where s.token_hash = given.hash and m.id = s.member_id and c.id = 1`.execute(db.read);
+  const byHash = new Map(rows.map((row) => [row.token_hash, row]));
+  return hashes.map((hash) => byHash.get(hash));
+}
+
+async function markSeen({ db, clock, wallClock }: Context, sessions: Found[]): Promise<undefined[]> {
+  await db.write(async (tx) => {
+    await tx
+      .updateTable('members')
+      .set({ last_seen_at: clock.now() })
+      .where(
+        'id',
+        'in',
+        sessions.map((session) => session.member_id),
+      )
+      .execute();
+    await tx
+      .updateTable('sessions')
+      .set({ last_seen_at: wallClock.now() })
+      .where(
+        'id',
+        'in',
+        sessions.map((session) => session.id),
+      )
+      .execute();
+  });
+  return [];
+}
+
+export function memberGuards(context: Context): Pick<Guards, 'account' | 'member'> {
+  const cookie = signInCookie(context.config, 'app');
+  const find = batched((hashes: string[]) => findSessions(context, hashes), { maxWeight: 500 });
+  const touch = batched((sessions: Found[]) => markSeen(context, sessions), { maxWeight: 500 });
+
+  async function account(request: FastifyRequest): Promise<MemberCaller> {
+    const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? cookie.read(request);
+    const session = token ? await find(hashToken(token)) : undefined;
+    const idle = context.wallClock.now() - (session?.last_seen_at ?? 0);
+    if (!session || idle > IDLE_LIMITS[session.device_kind])
+      throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+    if (idle > (session.device_kind === 'sharedBrowser' ? MINUTE : HOUR)) {
+      // Reading goes on while the disk is full.
+      await touch(session).catch((err: unknown) =>
+        context.log.warn({ err }, 'could not note a sign-in as used'),
+      );
+    }
+    return {
+      id: session.member_id,
+      email: session.email,
+      state: stateOf(session),
+      sessionId: session.id,
+      balance: session.balance,
+      heads: { epoch: session.epoch, own: session.version, published: session.published_version },
+    };
+  }
+
+  return {
+    account,
+    async member(request) {
+      const caller = await account(request);
+      if (caller.state === 'deleting')
+        throw new ApiError(403, 'deletion_pending', 'This account is being deleted.');
+      if (caller.state === 'onboarding')
+        throw new ApiError(403, 'onboarding_needed', 'Finish setting up the account first.');
+      return caller;
+    },
+  };
+}

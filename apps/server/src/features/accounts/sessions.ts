@@ -1,0 +1,78 @@
+import type { Device, SignedIn } from '@campus/contract/accounts';
+import { DAY, MINUTE, SECOND } from '@campus/domain/time';
+import type { FastifyReply } from 'fastify';
+import type { Context } from '../../platform/context.ts';
+import type { Sql } from '../../platform/database/index.ts';
+import { signInCookie } from '../../platform/http/cookies.ts';
+import { hashToken, newId, newToken } from '../../platform/secrets.ts';
+import { asAccount, type Member } from './members.ts';
+import type { SignInMethod } from './tables.ts';
+
+const OWN_DEVICE_IDLE = 90 * DAY;
+const LONGEST_SIGN_IN = 365 * DAY;
+export const IDLE_LIMITS: Record<Device['kind'], number> = {
+  phone: OWN_DEVICE_IDLE,
+  ownBrowser: OWN_DEVICE_IDLE,
+  sharedBrowser: 30 * MINUTE,
+};
+
+export interface NewSession {
+  member: Member;
+  device: Device;
+  method: SignInMethod;
+}
+
+/** Gives the token, which is stored only as a hash. */
+export async function createSession(
+  { wallClock }: Context,
+  tx: Sql,
+  { member, device, method }: NewSession,
+): Promise<string> {
+  const token = newToken();
+  const now = wallClock.now();
+  await tx
+    .insertInto('sessions')
+    .values({
+      id: newId(),
+      token_hash: hashToken(token),
+      member_id: member.id,
+      device_kind: device.kind,
+      device_name: device.name,
+      method,
+      created_at: now,
+      last_seen_at: now,
+    })
+    .execute();
+  return token;
+}
+
+/** Signs the member in: a phone gets the token in the reply, a browser only in a cookie. */
+export async function signIn(context: Context, reply: FastifyReply, session: NewSession): Promise<SignedIn> {
+  const token = await context.db.write((tx) => createSession(context, tx, session));
+  const signedIn = { account: asAccount(session.member), serverTime: context.clock.now() };
+  const { kind } = session.device;
+  if (kind === 'phone') return { ...signedIn, token };
+  signInCookie(context.config, 'app').write(
+    reply,
+    token,
+    kind === 'ownBrowser' ? LONGEST_SIGN_IN / SECOND : undefined,
+  );
+  return signedIn;
+}
+
+export async function sweepSessions({ db, wallClock }: Context): Promise<void> {
+  const now = wallClock.now();
+  await db.write((tx) =>
+    tx
+      .deleteFrom('sessions')
+      .where((session) =>
+        session.or([
+          session('created_at', '<', now - LONGEST_SIGN_IN),
+          ...Object.entries(IDLE_LIMITS).map(([kind, idle]) =>
+            session('device_kind', '=', kind as Device['kind']).and('last_seen_at', '<', now - idle),
+          ),
+        ]),
+      )
+      .execute(),
+  );
+}

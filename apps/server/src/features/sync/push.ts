@@ -1,0 +1,160 @@
+import type { Collection } from '@campus/contract';
+import * as allCollections from '@campus/contract/collections';
+import type { Change, Outcome } from '@campus/contract/sync';
+import { beats, clampStamp, type Edit } from '@campus/sync';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
+import { decodeRow, encodeRow } from './encoding.ts';
+import { changeMembers, rowKey, SERVER_DEVICE, type MemberChanges } from './member-changes.ts';
+import type { MemberRow, Receipt } from './tables.ts';
+
+export interface CreatedRow {
+  memberId: string;
+  collection: Collection;
+  id: string;
+  data: unknown;
+}
+
+declare module '../../platform/context.ts' {
+  interface Feature {
+    /** Runs in the transaction that stores rows which devices sent for the first time, in their order. */
+    onRowsCreated?(changes: MemberChanges, created: CreatedRow[]): Promise<void>;
+  }
+}
+
+export const deviceCollections = new Map(
+  Object.values<Collection>(allCollections)
+    .filter((collection) => collection.kind === 'device')
+    .map((collection) => [collection.name, collection]),
+);
+
+export interface Push {
+  memberId: string;
+  deviceId: string;
+  changes: Change[];
+}
+
+export interface PushResult {
+  outcomes: Outcome[];
+  balance: number;
+  version: number;
+  /** If this push was the member's only one in its transaction: all else that changed since `version` was `since`. */
+  news?: { since: number; rows: MemberRow[] };
+}
+
+interface Merge {
+  changes: MemberChanges;
+  stored: Map<string, MemberRow>;
+  receipts: Map<string, Receipt>;
+  newReceipts: Receipt[];
+  created: CreatedRow[];
+}
+
+const receiptKey = (memberId: string, deviceId: string, entry: number): string =>
+  `${memberId}/${deviceId}/${entry}`;
+
+const asEdit = (row: MemberRow): Edit => ({
+  stamp: row.stamp,
+  deleted: row.data === null,
+  deviceId: row.device_id,
+});
+
+async function beginMerge(changes: MemberChanges, pushes: Push[]): Promise<Merge> {
+  const {
+    tx,
+    context: { db },
+  } = changes;
+  const keys = pushes.flatMap(({ memberId, changes: sent }) =>
+    sent
+      .filter(({ collection }) => deviceCollections.has(collection))
+      .map(({ collection, id }) => ({ member_id: memberId, collection, id })),
+  );
+  const stored = await sql<MemberRow>`
+    select r.* from ${db.given({ member_id: 'text', collection: 'text', id: 'text' }, keys)} cross join member_rows as r
+    where r.member_id = given.member_id and r.collection = given.collection and r.id = given.id`.execute(tx);
+  const senders = pushes.map(({ memberId, deviceId, changes: sent }) => ({
+    member_id: memberId,
+    device_id: deviceId,
+    entry: Math.min(...sent.map(({ entry }) => entry)),
+  }));
+  const receipts = await sql<Receipt>`
+    select r.* from ${db.given({ member_id: 'text', device_id: 'text', entry: 'bigint' }, senders)} cross join sync_receipts as r
+    where r.member_id = given.member_id and r.device_id = given.device_id and r.entry >= given.entry`.execute(
+    tx,
+  );
+  return {
+    changes,
+    stored: new Map(stored.rows.map((row) => [rowKey(row.member_id, row.collection, row.id), row])),
+    receipts: new Map(receipts.rows.map((row) => [receiptKey(row.member_id, row.device_id, row.entry), row])),
+    newReceipts: [],
+    created: [],
+  };
+}
+
+function mergeChange(merge: Merge, { memberId, deviceId }: Push, change: Change): Outcome {
+  const { entry, id } = change;
+  const key = rowKey(memberId, change.collection, id);
+  const current = merge.stored.get(key);
+  const notStored = (stamp: number, refused?: string | null): Outcome => ({
+    entry,
+    stamp,
+    ...(refused && { refused }),
+    current: current ? decodeRow(current) : null,
+  });
+
+  const receipt = merge.receipts.get(receiptKey(memberId, deviceId, entry));
+  if (receipt) return notStored(receipt.stamp, receipt.refused);
+  const collection = deviceCollections.get(change.collection);
+  if (!collection) return notStored(change.stamp, 'not_writable');
+  const data = change.data === null ? null : collection.schema.safeParse(change.data).data;
+  if (data === undefined) return notStored(change.stamp, 'invalid');
+
+  const { now } = merge.changes;
+  const stamp = clampStamp(change.stamp, now, current?.stamp);
+  const refused = (data === null ? undefined : collection.refuse?.(data, now)) ?? null;
+  if (refused || stamp !== change.stamp) {
+    const remembered = { member_id: memberId, device_id: deviceId, entry, stamp, refused };
+    merge.receipts.set(receiptKey(memberId, deviceId, entry), remembered);
+    merge.newReceipts.push(remembered);
+  }
+  if (refused) return notStored(stamp, refused);
+  if (current && !beats({ stamp, deleted: data === null, deviceId }, asEdit(current)))
+    return notStored(stamp);
+
+  merge.stored.set(key, merge.changes.stage(memberId, deviceId, encodeRow(collection, id, data, stamp)));
+  if (!current && data !== null) merge.created.push({ memberId, collection, id, data });
+  return { entry, stamp };
+}
+
+/** Applies many devices' edits with one set of statements and one commit. Undefined for a member who has left. */
+export function applyPushes(context: Context, pushes: Push[]): Promise<(PushResult | undefined)[]> {
+  const byMember = Map.groupBy(pushes, (push) => push.memberId);
+  return changeMembers(context, [...byMember.keys()], async (changes) => {
+    const merge = await beginMerge(changes, pushes);
+    const merged = pushes.map((push) => {
+      const member = changes.members.get(push.memberId);
+      if (!member || member.deletion_requested_at !== null) return undefined;
+      return {
+        member,
+        since: member.version,
+        outcomes: push.changes.map((change) => mergeChange(merge, push, change)),
+      };
+    });
+    if (merge.newReceipts.length > 0)
+      await changes.tx.insertInto('sync_receipts').values(merge.newReceipts).execute();
+    for (const feature of context.features) await feature.onRowsCreated?.(changes, merge.created);
+
+    const serverRows = [...changes.rows.values()].filter((row) => row.device_id === SERVER_DEVICE);
+    const newsOf = Map.groupBy(serverRows, (row) => row.member_id);
+    return merged.map((result) => {
+      if (!result) return undefined;
+      const {
+        member: { id, balance, version },
+        since,
+        outcomes,
+      } = result;
+      const isAlone = byMember.get(id)?.length === 1;
+      return { outcomes, balance, version, ...(isAlone && { news: { since, rows: newsOf.get(id) ?? [] } }) };
+    });
+  });
+}

@@ -1,0 +1,34 @@
+import { CommandError, type Command } from './platform/command.ts';
+
+const commands: Record<string, { usage: string; load(): Promise<Command> }> = {
+  demo: {
+    usage: '[--empty]  Run a sample campus on this computer',
+    load: () => import('./commands/demo.ts'),
+  },
+  serve: { usage: 'Run a real campus', load: () => import('./commands/serve.ts') },
+};
+
+const [name = 'help', ...args] = process.argv.slice(2);
+const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+
+if (command) {
+  try {
+    await (await command.load()).run(args);
+  } catch (error) {
+    const isUsage =
+      error instanceof Error && 'code' in error && String(error.code).startsWith('ERR_PARSE_ARGS');
+    console.error(error instanceof CommandError || isUsage ? error.message : error);
+    process.exitCode = 1;
+  }
+} else {
+  const isHelp = ['help', '--help', '-h'].includes(name);
+  const lines = Object.entries(commands).map(
+    ([commandName, { usage }]) => `  ${commandName.padEnd(14)} ${usage}`,
+  );
+  const text = [
+    isHelp ? 'Usage: campus-health <command>' : `Unknown command "${name}". The commands are:`,
+    ...lines,
+  ];
+  console[isHelp ? 'log' : 'error'](text.join('\n'));
+  process.exitCode = isHelp ? 0 : 1;
+}

@@ -1,0 +1,26 @@
+import type { AliasedRawBuilder, SelectQueryBuilder } from 'kysely';
+import type { Sql } from './tables.ts';
+
+export type ColumnTypes<Row> = { [Name in keyof Row]: 'text' | 'bigint' };
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  readonly name: 'sqlite' | 'postgres';
+  /** Sees only committed rows. Never use it inside `write`: pass the transaction along. */
+  readonly read: Sql;
+  /** For the migrator, which runs its own transactions. */
+  readonly writer: Sql;
+  /** One durable transaction. `work` runs again after a deadlock, so it must have no other effect. */
+  write<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
+  /** Locks the selected rows until the transaction ends. Lock members first, through `changeMembers`. */
+  forUpdate<DB, Table extends keyof DB, Row>(
+    query: SelectQueryBuilder<DB, Table, Row>,
+  ): SelectQueryBuilder<DB, Table, Row>;
+  /** Any number of rows as a table named `given`, with SQL that does not depend on that number. */
+  given<Row extends object>(columns: ColumnTypes<Row>, rows: readonly Row[]): AliasedRawBuilder<Row, 'given'>;
+  /** Makes the database itself refuse an operation on a table. For migrations. */
+  forbid(db: Sql, table: string, operation: 'update' | 'delete'): Promise<void>;
+  /** Whether the error says that the database is away or full for now, rather than that the code is wrong. */
+  outage(error: unknown): 'storage_full' | 'database_unavailable' | undefined;
+  close(): Promise<void>;
+}

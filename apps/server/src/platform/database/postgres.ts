@@ -1,0 +1,66 @@
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import type { Engine } from './engine.ts';
+import type { Tables } from './tables.ts';
+
+const DEADLOCK = '40P01';
+const DISK_FULL = '53100';
+const ATTEMPTS = 5;
+/** Connection errors, exhausted resources and shutdowns, and the socket's own. */
+const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
+/** node-postgres gives these no code. */
+const OUTAGE_MESSAGE =
+  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+
+const codeOf = (error: unknown): string => String((error as { code?: string }).code);
+
+export function openPostgres(connectionString: string): Engine {
+  const types = new pg.TypeOverrides();
+  // Instants, counts and sums all fit a double exactly.
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 20_000 });
+  // A broken connection fails its own query, and the pool replaces it. Unheard, the event would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+
+  return {
+    name: 'postgres',
+    read: db,
+    writer: db,
+    async write(work) {
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await db.transaction().execute(work);
+        } catch (error) {
+          if (codeOf(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
+        }
+      }
+    },
+    forUpdate: (query) => query.forNoKeyUpdate(),
+    given(columns, rows) {
+      const names = Object.keys(columns) as (keyof typeof columns & string)[];
+      const arrays = names.map((name) => sql`${rows.map((row) => row[name])}::${sql.raw(columns[name])}[]`);
+      const header = sql.raw(names.map((name) => `"${name}"`).join(', '));
+      return sql<(typeof rows)[number]>`(select * from unnest(${sql.join(arrays)}) as t(${header}))`.as(
+        'given',
+      );
+    },
+    async forbid(tx, table, operation) {
+      await sql`create or replace function refuse_change() returns trigger language plpgsql
+        as $$ begin raise exception '% is append-only', tg_table_name; end $$`.execute(tx);
+      await sql
+        .raw(
+          `create trigger ${table}_no_${operation} before ${operation} on ${table} for each row execute function refuse_change()`,
+        )
+        .execute(tx);
+    },
+    outage(error) {
+      if (codeOf(error) === DISK_FULL) return 'storage_full';
+      const isAway = OUTAGE_CODE.test(codeOf(error)) || OUTAGE_MESSAGE.test((error as Error).message);
+      return isAway ? 'database_unavailable' : undefined;
+    },
+    close: () => db.destroy(),
+  };
+}

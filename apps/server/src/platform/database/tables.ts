@@ -1,0 +1,14 @@
+import type { Kysely } from 'kysely';
+
+/**
+ * Each feature adds its own tables to this interface, in its `tables.ts`. So that both engines read alike,
+ * instants are `bigint` milliseconds, dates and JSON are `text`, and a flag is an integer or a nullable instant.
+ */
+export interface Tables {
+  /** One row. */
+  campus_state: { id: number; kind: 'demo' | 'real'; epoch: string; published_version: number };
+  rate_limits: { key: string; hits: number; resets_at: number };
+}
+
+/** A reader or a transaction. */
+export type Sql = Kysely<Tables>;

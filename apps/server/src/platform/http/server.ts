@@ -1,0 +1,68 @@
+import { readFileSync } from 'node:fs';
+import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
+import helmet from '@fastify/helmet';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../context.ts';
+import { errorHandler } from './errors.ts';
+import { addPages } from './pages.ts';
+import { addRoutes } from './routes.ts';
+
+const DEFAULT_BODY_LIMIT = 256 * 1024;
+
+const cookieScheme = (audience: string) =>
+  ({ type: 'apiKey', in: 'cookie', name: `__Host-campus_${audience}` }) as const;
+
+export async function createHttpServer(context: Context): Promise<FastifyInstance> {
+  const { TLS_CERT, TLS_KEY, TRUSTED_PROXIES, PUBLIC_URL } = context.config;
+  const isHttps = PUBLIC_URL.startsWith('https:');
+  const handleError = errorHandler(context);
+  const options: FastifyServerOptions = {
+    bodyLimit: DEFAULT_BODY_LIMIT,
+    trustProxy: TRUSTED_PROXIES ?? false,
+    routerOptions: { maxParamLength: 200 },
+    frameworkErrors: handleError,
+    ...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
+  };
+  const app = Fastify(options);
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  await app.register(helmet, {
+    strictTransportSecurity: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        'script-src': ["'self'", "'wasm-unsafe-eval'"],
+        'style-src': ["'self'", "'unsafe-inline'"],
+        'font-src': ["'self'"],
+        'img-src': ["'self'", 'data:', 'blob:'],
+        'upgrade-insecure-requests': isHttps ? [] : null,
+      },
+    },
+  });
+  await app.register(cookie);
+  await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Campus Health API', version: '1' },
+      components: {
+        securitySchemes: {
+          appToken: { type: 'http', scheme: 'bearer' },
+          appCookie: cookieScheme('app'),
+          consoleCookie: cookieScheme('console'),
+          storeCookie: cookieScheme('store'),
+        },
+      },
+    },
+  });
+
+  await addRoutes(app, context);
+  app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  await addPages(app);
+  return app;
+}

@@ -1,0 +1,37 @@
+import { Cron } from 'croner';
+import type { Context } from './context.ts';
+
+/** A sweep that does whatever is due. It must be safe to repeat, to run late and to run on two servers at once. */
+export interface Job {
+  name: string;
+  /** A cron pattern, in the campus's time zone. */
+  schedule: string;
+  run(context: Context): Promise<void>;
+}
+
+const jobsOf = (context: Context): Job[] => context.features.flatMap((feature) => feature.jobs ?? []);
+
+export async function runAllJobs(context: Context): Promise<void> {
+  for (const job of jobsOf(context)) await job.run(context);
+}
+
+/** Runs every job now, to catch up after downtime, and then on its schedule. Gives the way to stop. */
+export function scheduleJobs(context: Context): () => Promise<void> {
+  const running = new Set<Promise<void>>();
+  const crons = jobsOf(context).map(
+    (job) =>
+      new Cron(job.schedule, { protect: true, timezone: context.config.CAMPUS_TIME_ZONE }, async () => {
+        const run = job
+          .run(context)
+          .catch((err: unknown) => context.log.error({ err, job: job.name }, 'job failed'));
+        running.add(run);
+        await run;
+        running.delete(run);
+      }),
+  );
+  for (const cron of crons) void cron.trigger();
+  return async () => {
+    for (const cron of crons) cron.stop();
+    await Promise.all(running);
+  };
+}
