@@ -1,2 +1,3 @@
 export * from './account.ts';
 export * from './sign-in.ts';
+export * from './devices.ts';

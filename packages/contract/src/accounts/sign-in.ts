@@ -15,6 +15,7 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export const signedInSchema = z.object({
   account: accountSchema,
+  signInId: z.string(),
   token: z.string().optional(),
   serverTime: instantSchema,
 });

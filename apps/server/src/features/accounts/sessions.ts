@@ -20,20 +20,21 @@ export interface NewSession {
   member: Member;
   device: Device;
   method: SignInMethod;
+  id?: string;
 }
 
 /** Gives the token, which is stored only as a hash. */
 export async function createSession(
   { wallClock }: Context,
   tx: Sql,
-  { member, device, method }: NewSession,
+  { member, device, method, id = newId() }: NewSession,
 ): Promise<string> {
   const token = newToken();
   const now = wallClock.now();
   await tx
     .insertInto('sessions')
     .values({
-      id: newId(),
+      id,
       token_hash: hashToken(token),
       member_id: member.id,
       device_kind: device.kind,
@@ -48,8 +49,9 @@ export async function createSession(
 
 /** Signs the member in: a phone gets the token in the reply, a browser only in a cookie. */
 export async function signIn(context: Context, reply: FastifyReply, session: NewSession): Promise<SignedIn> {
-  const token = await context.db.write((tx) => createSession(context, tx, session));
-  const signedIn = { account: asAccount(session.member), serverTime: context.clock.now() };
+  const signInId = newId();
+  const token = await context.db.write((tx) => createSession(context, tx, { ...session, id: signInId }));
+  const signedIn = { account: asAccount(session.member), signInId, serverTime: context.clock.now() };
   const { kind } = session.device;
   if (kind === 'phone') return { ...signedIn, token };
   signInCookie(context.config, 'app').write(

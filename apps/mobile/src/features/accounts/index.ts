@@ -1,0 +1,1 @@
+export { useAccount, useCampus, useConsent, usePreferences, useProfile, type Consent } from './member';
