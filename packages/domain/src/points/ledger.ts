@@ -12,7 +12,7 @@ export const ledgerEntrySchema = z.object({
   day: isoDateSchema,
   createdAt: instantSchema,
   /** What it was for: a mission's or lesson's title, a coupon's item, an adjustment's note. */
-  label: z.string().optional(),
+  label: z.union([z.string(), z.object({ en: z.string(), ko: z.string() })]).optional(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 

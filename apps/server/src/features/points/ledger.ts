@@ -1,6 +1,6 @@
 import { ApiError } from '@campus/contract';
 import { ledger } from '@campus/contract/points';
-import { ledgerEntryId, type LedgerReason } from '@campus/domain/points';
+import { ledgerEntryId, type LedgerEntry, type LedgerReason } from '@campus/domain/points';
 import { dayInZone, type IsoDate } from '@campus/domain/time';
 import { sql } from 'kysely';
 import type { MemberChanges } from '../sync/index.ts';
@@ -37,7 +37,7 @@ export interface Posting {
   /** Today on campus, if absent. */
   day?: IsoDate;
   /** What the member reads in their ledger. */
-  label?: string;
+  label?: LedgerEntry['label'];
 }
 
 export const notEnoughPoints = (): ApiError => new ApiError(409, 'not_enough_points', 'Not enough points.');

@@ -1,0 +1,2 @@
+export * from './mission.ts';
+export * from './progress.ts';
