@@ -10,23 +10,25 @@ import { migrate, openDatabase, type Database } from './platform/database/index.
 import { createHttpServer } from './platform/http/server.ts';
 import { scheduleJobs } from './platform/jobs.ts';
 import { createLog } from './platform/log.ts';
-import { newId } from './platform/secrets.ts';
+import { MailQueue } from './platform/mail/queue.ts';
+import { keyedHash, newId } from './platform/secrets.ts';
 
 export const systemClock: Clock = { now: () => Date.now() };
 
-export type CampusParts = Pick<Context, 'config' | 'mailer'> &
-  Partial<Pick<Context, 'clock' | 'wallClock' | 'log'>>;
+export type CampusParts = Pick<Context, 'config'> &
+  Partial<Pick<Context, 'mailer' | 'clock' | 'wallClock' | 'log'>>;
 
 /** Anyone can sign in as anyone in a demo, so neither kind of campus may open the other's data. */
 async function claimDatabase(db: Database, config: Config): Promise<void> {
   const kind = config.demo ? 'demo' : 'real';
+  const key_check = keyedHash(config, 'check');
   const state = await db.write(async (tx) => {
     await tx
       .insertInto('campus_state')
-      .values({ id: 1, kind, epoch: newId(), published_version: 0 })
+      .values({ id: 1, kind, epoch: newId(), key_check, published_version: 0 })
       .onConflict((conflict) => conflict.doNothing())
       .execute();
-    return tx.selectFrom('campus_state').select('kind').executeTakeFirstOrThrow();
+    return tx.selectFrom('campus_state').select(['kind', 'key_check']).executeTakeFirstOrThrow();
   });
   if (state.kind !== kind) {
     const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
@@ -34,6 +36,8 @@ async function claimDatabase(db: Database, config: Config): Promise<void> {
       `${setting} holds the data of a ${state.kind} campus. Choose another for a ${kind} one.`,
     );
   }
+  if (state.key_check !== key_check)
+    throw new CommandError('SECRET_KEY is not the one that this campus was set up with.');
 }
 
 /** Opens and migrates the database and starts the features. The caller closes `context.db`. */
@@ -47,13 +51,23 @@ export async function openCampus(parts: CampusParts): Promise<Context> {
       (feature) => config.demo || !feature.demoOnly,
     );
     const log = parts.log ?? createLog(config.LOG_LEVEL);
-    const context: Context = { clock: systemClock, wallClock: systemClock, ...parts, log, db, features };
+    const basics = { clock: systemClock, wallClock: systemClock, ...parts, log, db, features };
+    const context: Context = { ...basics, mailer: parts.mailer ?? new MailQueue(basics) };
     for (const feature of features) await feature.start?.(context);
     return context;
   } catch (error) {
     await db.close();
     throw error;
   }
+}
+
+/** For a command that works on the campus's data and then ends. */
+export async function withCampus<Result>(
+  config: Config,
+  work: (context: Context) => Promise<Result>,
+): Promise<Result> {
+  const context = await openCampus({ config });
+  return work(context).finally(() => context.db.close());
 }
 
 /** Serves requests and runs jobs until SIGINT or SIGTERM, then finishes what is under way. Gives the port. */
@@ -70,6 +84,7 @@ export async function runCampus(context: Context): Promise<number> {
   let stopping: Promise<void> | undefined;
   const stop = async (): Promise<void> => {
     await Promise.all([app.close(), stopJobs()]);
+    await context.mailer.stop?.();
     await context.db.close();
   };
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void (stopping ??= stop()));

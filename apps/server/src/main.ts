@@ -5,6 +5,30 @@ const commands: Record<string, { usage: string; load(): Promise<Command> }> = {
     usage: '[--empty]  Run a sample campus on this computer',
     load: () => import('./commands/demo.ts'),
   },
+  inspect: {
+    usage: 'FILE  Print what an import would take from a file',
+    load: () => import('./commands/inspect.ts'),
+  },
+  'add-admin': {
+    usage: 'ADDRESS  Make an admin, or let one who is locked out enrol again',
+    load: () => import('./commands/add-admin.ts'),
+  },
+  backup: {
+    usage: 'Write an encrypted backup of a SQLite campus',
+    load: () => import('./commands/backup.ts'),
+  },
+  restore: {
+    usage: 'FILE | --after-pg-restore  Go back to a backup',
+    load: () => import('./commands/restore.ts'),
+  },
+  check: {
+    usage: 'Check that balances match the ledger and that stock adds up',
+    load: () => import('./commands/check.ts'),
+  },
+  'move-database': {
+    usage: 'URL  Copy a SQLite campus into an empty PostgreSQL database',
+    load: () => import('./commands/move-database.ts'),
+  },
   serve: { usage: 'Run a real campus', load: () => import('./commands/serve.ts') },
 };
 

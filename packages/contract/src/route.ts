@@ -5,7 +5,7 @@ import * as z from 'zod';
  * is pending; `member` has consented and is active. `staff` is anyone signed in to the console, also before
  * the second factor; an admin may do all that an operator may.
  */
-export type Access = 'public' | 'account' | 'member' | 'staff' | 'operator' | 'admin' | 'clerk';
+export type Access = 'public' | 'account' | 'member' | 'staff' | 'operator' | 'admin' | 'clerk' | 'monitor';
 
 export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'DELETE';

@@ -16,11 +16,17 @@ export interface DeviceTables {
   queue: EditColumns & { entry: Generated<number> };
   /** Edits that the server refused. */
   attention: EditColumns & { entry: number; reason: string };
+  /** Worked out from a range of rows, and forgotten by triggers when one of them changes. */
+  summaries: { collection: string; grouping: string; since: number; until: number; value: string };
   /** JSON values that stay on this device: sync state, drafts. */
   local: { key: string; value: string };
 }
 
 export type DeviceDatabase = Kysely<DeviceTables>;
+
+const forgetSummariesOf = (row: 'old' | 'new'): string =>
+  `delete from summaries where collection = ${row}.collection and grouping = ${row}.grouping
+     and since <= ${row}.sort and until > ${row}.sort;`;
 
 /** Append only: a device's `user_version` counts the steps that it has run. */
 const migrations: string[][] = [
@@ -33,6 +39,11 @@ const migrations: string[][] = [
     `create index queue_by_row on queue (collection, id)`,
     `create table attention (entry integer primary key, collection text not null, id text not null,
        stamp integer not null, data text, reason text not null)`,
+    `create table summaries (collection text not null, grouping text not null, since integer not null,
+       until integer not null, value text not null, primary key (collection, grouping, since, until)) without rowid`,
+    `create trigger row_added after insert on rows begin ${forgetSummariesOf('new')} end`,
+    `create trigger row_changed after update on rows begin ${forgetSummariesOf('old')} ${forgetSummariesOf('new')} end`,
+    `create trigger row_dropped after delete on rows begin ${forgetSummariesOf('old')} end`,
     `create table local (key text primary key, value text not null) without rowid`,
   ],
 ];

@@ -3,3 +3,4 @@ export * from './engine.ts';
 export * from './sqlite-dialect.ts';
 export * from './stamps.ts';
 export * from './store.ts';
+export * from './summaries.ts';

@@ -115,15 +115,17 @@ export class LocalStore implements Clock {
         const edited = await tx
           .selectFrom('rows')
           .select('stamp')
-          .where((row) => row.and(key))
+          .where((stored) => stored.and(key))
           .executeTakeFirst();
         const json = data === null ? null : JSON.stringify(data);
         const entry = { ...key, stamp: nextStamp(this.now(), edited?.stamp), data: json };
         const grouping = (data === null ? undefined : collection.group?.(data)) ?? '';
         const sort = (data === null ? undefined : collection.sort?.(data)) ?? 0;
+        const row = { ...entry, grouping, sort };
         await tx
-          .replaceInto('rows')
-          .values({ ...entry, grouping, sort })
+          .insertInto('rows')
+          .values(row)
+          .onConflict((conflict) => conflict.doUpdateSet(row))
           .execute();
         await tx.insertInto('queue').values(entry).execute();
       }

@@ -8,7 +8,7 @@ const MEMBER = 'member_id text not null references members (id) on delete cascad
 export const up: Migration = async (db, engine) => {
   for (const statement of [
     `create table campus_state (id integer primary key check (id = 1), kind text not null, epoch text not null,
-       published_version bigint not null)`,
+       key_check text not null, published_version bigint not null)`,
     `create table rate_limits (key text primary key, hits integer not null, resets_at bigint not null)`,
     `create table members (id text primary key, email text not null unique, password_hash text,
        balance bigint not null default 0 check (balance >= 0), version bigint not null default 0,
@@ -31,7 +31,7 @@ export const up: Migration = async (db, engine) => {
     `create table ledger (${MEMBER}, reason text not null, ref_id text not null,
        delta bigint not null check (delta <> 0), day text not null, created_at bigint not null,
        primary key (member_id, reason, ref_id))`,
-    `create index ledger_by_member_day on ledger (member_id, day, reason)`,
+    `create index ledger_by_member_day on ledger (member_id, day, reason, delta)`,
   ]) {
     await sql.raw(statement).execute(db);
   }

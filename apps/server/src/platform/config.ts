@@ -7,6 +7,17 @@ import { CommandError } from './command.ts';
 const list = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const file = z.string().refine(existsSync, 'names a file that does not exist');
 
+/** Health data and credentials travel only over TLS, unless they stay on this machine. */
+const service = z.string().refine((text) => {
+  const url = URL.parse(text);
+  return url?.protocol === 'https:' || (url?.protocol === 'http:' && isLoopback(url));
+}, 'must start with https://');
+const secret = z
+  .string('must be set to a random value, as from `openssl rand -base64 32`')
+  .min(32, 'must have at least 32 characters');
+
+export const isLoopback = (url: URL): boolean => ['127.0.0.1', 'localhost', '[::1]'].includes(url.hostname);
+
 const settingsSchema = z.object({
   PORT: z.coerce.number('must be a port number').int().min(0).max(65_535).default(8080),
   HOST: z.string().default('0.0.0.0'),
@@ -40,16 +51,46 @@ const settingsSchema = z.object({
   TRUSTED_PROXIES: list
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
     .optional(),
+  SECRET_KEY: secret,
+  BACKUP_DIR: z.string().optional(),
+  METRICS_TOKEN: secret.optional(),
+  OIDC_ISSUER: service.optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_CLIENT_SECRET: z.string().optional(),
+  CHECKUP_GATEWAY_URL: service.optional(),
+  CHECKUP_GATEWAY_TOKEN: z.string().optional(),
+  SMART_FHIR_URL: service.optional(),
+  SMART_CLIENT_ID: z.string().optional(),
+  SMART_CLIENT_SECRET: z.string().optional(),
+  PROVIDER_TIMEOUT_SECONDS: z.coerce.number().positive().max(35).default(30),
+  AI_URL: service.optional(),
+  AI_MODEL: z.string().optional(),
+  AI_API_KEY: z.string().optional(),
+  AI_TIMEOUT_SECONDS: z.coerce.number().positive().max(15).default(15),
+  IOS_APP_ID: z.string().optional(),
+  ANDROID_APP_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: list.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 
 export type Environment = Record<string, string | undefined>;
 export type Config = z.output<typeof settingsSchema> & { demo: boolean };
 
+const NEEDS = {
+  OIDC_ISSUER: 'OIDC_CLIENT_ID',
+  CHECKUP_GATEWAY_URL: 'CHECKUP_GATEWAY_TOKEN',
+  SMART_FHIR_URL: 'SMART_CLIENT_ID',
+  AI_URL: 'AI_MODEL',
+  ANDROID_APP_ID: 'ANDROID_CERT_SHA256',
+};
+
+export const DEMO_SECRET_KEY = 'the demo keeps no secrets from anyone';
+
 /** What a real campus needs beyond well-formed values. */
 function unsafeSettings(env: Environment): string[] {
   const causes: string[] = [];
   if (env.PUBLIC_URL?.toLowerCase().startsWith('http:')) causes.push('PUBLIC_URL must start with https://');
+  if (env.SECRET_KEY === DEMO_SECRET_KEY) causes.push("SECRET_KEY must not be the demo's");
   if (!env.SMTP_URL) causes.push('SMTP_URL must name the mail server that sends sign-in mail');
   if (!env.TLS_CERT !== !env.TLS_KEY) causes.push('TLS_CERT and TLS_KEY must be set together');
   if (!env.TLS_CERT && !env.TLS_KEY && !env.TRUSTED_PROXIES) {
@@ -64,6 +105,9 @@ export function readConfig(environment: Environment, { demo }: { demo: boolean }
   const settings = settingsSchema.safeParse(env);
   const causes = [
     ...(settings.error?.issues.map((issue) => `${String(issue.path[0])} ${issue.message}`) ?? []),
+    ...Object.entries(NEEDS).flatMap(([name, needed]) =>
+      env[name] && !env[needed] ? [`${name} needs ${needed}`] : [],
+    ),
     ...(demo ? [] : unsafeSettings(env)),
   ];
   if (!settings.success || causes.length > 0) {

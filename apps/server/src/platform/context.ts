@@ -1,3 +1,4 @@
+import type { FastifyInstance } from 'fastify';
 import type { Clock } from '@campus/domain/time';
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
@@ -31,4 +32,6 @@ export interface Feature {
   endpoints?(context: Context): Endpoint[];
   guards?(context: Context): Partial<Guards>;
   jobs?: Job[];
+  /** Adds hooks that see every request. */
+  observe?(context: Context, app: FastifyInstance): void;
 }

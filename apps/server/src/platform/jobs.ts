@@ -15,15 +15,28 @@ export async function runAllJobs(context: Context): Promise<void> {
   for (const job of jobsOf(context)) await job.run(context);
 }
 
+async function runAndNote(context: Context, job: Job): Promise<void> {
+  const { db, log, wallClock } = context;
+  const failed = (err: unknown): number => (log.error({ err, job: job.name }, 'job failed'), 0);
+  const run = { succeeded: await job.run(context).then(() => 1, failed), ran_at: wallClock.now() };
+  await db
+    .write((tx) =>
+      tx
+        .insertInto('job_runs')
+        .values({ name: job.name, ...run })
+        .onConflict((conflict) => conflict.column('name').doUpdateSet(run))
+        .execute(),
+    )
+    .catch(failed);
+}
+
 /** Runs every job now, to catch up after downtime, and then on its schedule. Gives the way to stop. */
 export function scheduleJobs(context: Context): () => Promise<void> {
   const running = new Set<Promise<void>>();
   const crons = jobsOf(context).map(
     (job) =>
       new Cron(job.schedule, { protect: true, timezone: context.config.CAMPUS_TIME_ZONE }, async () => {
-        const run = job
-          .run(context)
-          .catch((err: unknown) => context.log.error({ err, job: job.name }, 'job failed'));
+        const run = runAndNote(context, job);
         running.add(run);
         await run;
         running.delete(run);

@@ -1,5 +1,17 @@
-import { hash, randomBytes, scrypt, timingSafeEqual, type ScryptOptions } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHmac,
+  hash,
+  randomBytes,
+  randomInt,
+  scrypt,
+  timingSafeEqual,
+  type ScryptOptions,
+} from 'node:crypto';
 import { promisify } from 'node:util';
+import { CODE_ALPHABET } from '@campus/domain/codes';
+import type { Config } from './config.ts';
 
 /** 96 random bits, in characters that `idSchema` allows. */
 export const newId = (): string => randomBytes(12).toString('base64url');
@@ -24,4 +36,31 @@ export async function verifyPassword(password: string, stored: string | null | u
   const [, salt = '', expected] = stored?.split(':') ?? [];
   const key = await keyOf(password, salt);
   return expected !== undefined && timingSafeEqual(key, Buffer.from(expected, 'base64url'));
+}
+
+export const newCode = (length: number): string =>
+  Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+
+type Keyed = Pick<Config, 'SECRET_KEY'>;
+
+/** Each purpose has a key of its own, derived from SECRET_KEY. */
+export const keyFor = ({ SECRET_KEY }: Keyed, purpose: string): Buffer =>
+  createHmac('sha256', SECRET_KEY).update(purpose).digest();
+
+export const keyedHash = (config: Keyed, text: string): string =>
+  keyFor(config, `hash:${text}`).toString('base64url');
+
+/** For what the server must read again, so that the database alone does not give it away. */
+export function seal(config: Keyed, text: string): string {
+  const iv = randomBytes(12);
+  const cipher = createCipheriv('aes-256-gcm', keyFor(config, 'seal'), iv);
+  return Buffer.concat([iv, cipher.update(text), cipher.final(), cipher.getAuthTag()]).toString('base64');
+}
+
+export function unseal(config: Keyed, sealed: string): string {
+  const bytes = Buffer.from(sealed, 'base64');
+  const decipher = createDecipheriv('aes-256-gcm', keyFor(config, 'seal'), bytes.subarray(0, 12)).setAuthTag(
+    bytes.subarray(-16),
+  );
+  return Buffer.concat([decipher.update(bytes.subarray(12, -16)), decipher.final()]).toString();
 }

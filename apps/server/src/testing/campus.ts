@@ -60,6 +60,7 @@ export const testSettings = {
   CAMPUS_TIME_ZONE: 'Asia/Seoul',
   SMTP_URL: 'smtp://127.0.0.1:1',
   TRUSTED_PROXIES: '127.0.0.1',
+  SECRET_KEY: 'a key for tests, and for nothing else',
 };
 
 export const testProfile: Profile = {

@@ -32,6 +32,8 @@ export const accountSchema = z.object({
   email: z.string(),
   state: z.enum(['onboarding', 'active', 'deleting']),
   hasPassword: z.boolean(),
+  /** While deletion is pending: when everything is removed. */
+  purgeAt: instantSchema.optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -57,10 +59,12 @@ export const PASSWORD_LENGTH = { min: 12, max: 200 } as const;
 export const setPassword = defineRoute({
   method: 'PUT',
   path: '/api/account/password',
-  summary: 'Set or change the password. Needs the current one, or a sign-in by mail in the last 15 minutes',
+  summary:
+    'Set or change the password. Needs the current one, a mailed code, or a sign-in by mail in the last 15 minutes',
   access: 'member',
   body: z.object({
     password: z.string().min(PASSWORD_LENGTH.min).max(PASSWORD_LENGTH.max),
+    code: z.string().max(40).optional(),
     currentPassword: z.string().max(PASSWORD_LENGTH.max).optional(),
   }),
   response: accountSchema,

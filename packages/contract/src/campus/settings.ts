@@ -44,6 +44,8 @@ export const getCampus = defineRoute({
     allowedDomains: z.array(z.string()),
     timeZone: z.string(),
     demo: z.boolean(),
+    singleSignOn: z.boolean(),
+    hasAi: z.boolean(),
     serverTime: instantSchema,
   }),
 });
@@ -54,4 +56,21 @@ export const getHealth = defineRoute({
   summary: 'Whether the server can reach its database',
   access: 'public',
   response: z.object({ status: z.literal('ok') }),
+});
+
+export const getCampusSettings = defineRoute({
+  method: 'GET',
+  path: '/api/console/settings',
+  summary: "The campus's name, contacts and limits",
+  access: 'operator',
+  response: campusSettingsSchema,
+});
+
+export const changeCampusSettings = defineRoute({
+  method: 'PUT',
+  path: '/api/console/settings',
+  summary: "Change the campus's name, contacts and limits",
+  access: 'operator',
+  body: campusSettingsSchema.omit({ timeZone: true }),
+  response: z.object({}),
 });

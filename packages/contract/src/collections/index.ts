@@ -1,4 +1,16 @@
 export { consents, preferences, profile } from '../accounts/index.ts';
 export { campusSettings } from '../campus/index.ts';
+export { checkups, referenceRanges } from '../checkups/index.ts';
+export { coupons, redemptions } from '../coupons/index.ts';
+export { foods } from '../foods/index.ts';
+export { imports } from '../imports/index.ts';
+export { lessonCompletions, lessons } from '../lessons/index.ts';
+export { schedules } from '../medications/index.ts';
+export { missionProgress, missions, participations } from '../missions/index.ts';
+export { planItems, planTicks } from '../plan/index.ts';
 export { ledger } from '../points/index.ts';
+export { responses } from '../questionnaires/index.ts';
+export { recommendations } from '../recommendations/index.ts';
 export { measurements } from '../records/index.ts';
+export { reminderSettings } from '../reminders/index.ts';
+export { simulatorRuns } from '../simulator/index.ts';

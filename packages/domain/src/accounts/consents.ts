@@ -9,3 +9,6 @@ export const consentVersions: Record<ConsentKind, number> = {
   checkupLinking: 1,
   outsideAi: 1,
 };
+
+/** With backups kept as long again, every copy is gone within 30 days. */
+export const DAYS_UNTIL_PURGE = 14;

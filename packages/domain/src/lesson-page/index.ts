@@ -1,12 +1,9 @@
 import { Marked } from 'marked';
 import { LESSON_IMAGE_PATH } from '../lessons/index.ts';
-import type { Language } from '../text/index.ts';
+import { escapeHtml, type Language } from '../text/index.ts';
 
 const IMAGE_ADDRESS = new RegExp(`^${LESSON_IMAGE_PATH}[\\w-]+$`);
 const LINK_ADDRESS = /^(https?:\/\/|mailto:|tel:)/i;
-
-const escapeHtml = (text: string): string =>
-  text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const markdown = new Marked({
   gfm: true,

@@ -28,6 +28,7 @@ export const eatenFoodSchema = z.object({
   food: z.object({
     id: z.string().max(120),
     name: label,
+    nameKo: label.optional(),
     category: z.enum(['main', 'side', 'drink']),
     portionG: grams,
     carbsG: grams,
@@ -100,3 +101,10 @@ export type Measurement = z.infer<typeof measurementSchema>;
 export type MeasurementOf<Type extends MeasurementType> = Extract<Measurement, { type: Type }>;
 
 export const isInFuture = (takenAt: Instant, now: Instant): boolean => takenAt > now + CLOCK_LEEWAY;
+
+/** The meal that is usually eaten at a time of day (`HH:MM`). */
+export function usualMeal(time: string): MeasurementOf<'diet'>['meal'] {
+  if (time >= '05:00' && time < '10:30') return 'breakfast';
+  if (time >= '11:00' && time < '14:30') return 'lunch';
+  return time >= '17:00' && time < '21:00' ? 'dinner' : 'snack';
+}

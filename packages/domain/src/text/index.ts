@@ -1,2 +1,3 @@
+export * from './html.ts';
 export * from './language.ts';
 export * from './numbers.ts';

@@ -35,3 +35,9 @@ export function localInstant(date: IsoDate, time = '00:00'): Instant {
   const [hour = 0, minute = 0] = time.split(':').map(Number);
   return new Date(year, month - 1, day, hour, minute).getTime();
 }
+
+/** `HH:MM` on this device's clock. */
+export const localTime = (instant: Instant): string =>
+  new Date(instant - new Date(instant).getTimezoneOffset() * 60_000).toISOString().slice(11, 16);
+
+export const timeOfDaySchema = z.iso.time({ precision: -1 });

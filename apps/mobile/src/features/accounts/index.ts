@@ -1,1 +1,13 @@
-export { useAccount, useCampus, useConsent, usePreferences, useProfile, type Consent } from './member';
+export {
+  useAccount,
+  useCampus,
+  useCampusDay,
+  useConsent,
+  usePreferences,
+  useProfile,
+  type Consent,
+} from './member';
+export { Contacts } from './contacts';
+export { interestNames } from './profile-names';
+export { usePublicCampus } from './sign-in/shared';
+export { DeletingScreen, OnboardingScreen } from './gates';

@@ -15,8 +15,8 @@ import {
   type Preferences,
   type Profile,
 } from '@campus/domain/accounts';
-import type { Instant } from '@campus/domain/time';
-import { useApi, useRow, useSignedIn, useSync } from '@/platform/data';
+import { dayInZone, type Instant, type IsoDate } from '@campus/domain/time';
+import { useApi, useNow, useRow, useSignedIn, useSync } from '@/platform/data';
 
 // The member layout shows its screens only once these rows have loaded, so the hooks have them at first render.
 
@@ -63,3 +63,6 @@ export function useConsent(kind: ConsentKind): Consent {
     },
   };
 }
+
+/** Missions, points and daily limits count days in the campus's zone, wherever the member is. */
+export const useCampusDay = (): IsoDate => dayInZone(useNow(), useCampus()?.timeZone ?? 'UTC');

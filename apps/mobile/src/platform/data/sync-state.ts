@@ -1,4 +1,4 @@
-import { MINUTE, type Instant } from '@campus/domain/time';
+import { localDay, MINUTE, type Instant, type IsoDate } from '@campus/domain/time';
 import type { SyncState, SyncStatus } from '@campus/sync';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -54,3 +54,6 @@ export function useNow(interval = MINUTE): Instant {
   }, [store, interval]);
   return now;
 }
+
+/** The date on this device's calendar. */
+export const useToday = (): IsoDate => localDay(useNow());

@@ -2,9 +2,10 @@ import { randomInt } from 'node:crypto';
 import { ApiError } from '@campus/contract';
 import type { Language } from '@campus/domain/text';
 import { HOUR, MINUTE } from '@campus/domain/time';
+import type { Config } from '../../platform/config.ts';
 import type { Context } from '../../platform/context.ts';
 import { countHit, type RateLimit } from '../../platform/rate-limit.ts';
-import { hashToken, newToken } from '../../platform/secrets.ts';
+import { hashToken, keyedHash, newToken } from '../../platform/secrets.ts';
 import { signInMail } from './sign-in-mail.ts';
 import type { Audience } from './tables.ts';
 
@@ -21,7 +22,9 @@ const LINK_PATHS: Record<Audience, string> = {
   store: '/store',
 };
 
-const hashCode = (linkHash: string, code: string): string => hashToken(`${linkHash}:${code}`);
+/** Keyed, since eight digits could be tried out against a plain hash. */
+const hashCode = (config: Config, linkHash: string, code: string): string =>
+  keyedHash(config, `${linkHash}:${code}`);
 
 export interface ChallengeRequest {
   email: string;
@@ -46,19 +49,19 @@ export async function sendChallenge(context: Context, request: ChallengeRequest)
     link_hash,
     email,
     audience,
-    code_hash: hashCode(link_hash, code),
+    code_hash: hashCode(config, link_hash, code),
     tries: 0,
     expires_at: wallClock.now() + LIFETIME,
   };
   await db.write((tx) => tx.insertInto('sign_in_challenges').values(challenge).execute());
   // A fragment reaches no server log, and opening the page consumes nothing.
   const link = `${config.PUBLIC_URL}${LINK_PATHS[audience]}#${token}`;
-  await mailer.send({ to: email, ...signInMail[language]({ link, code }) });
+  await mailer.send({ to: email, lifetime: LIFETIME, ...signInMail[language]({ link, code }) });
 }
 
 /** Uses up the mail that carried this code, or throws. */
 export async function redeemCode(
-  { db, wallClock }: Context,
+  { db, wallClock, config }: Context,
   audience: Audience,
   email: string,
   typed: string,
@@ -73,7 +76,7 @@ export async function redeemCode(
       .where('expires_at', '>', wallClock.now())
       .returning(['link_hash', 'code_hash'])
       .execute();
-    const match = tried.find(({ link_hash, code_hash }) => hashCode(link_hash, code) === code_hash);
+    const match = tried.find(({ link_hash, code_hash }) => hashCode(config, link_hash, code) === code_hash);
     if (match) await tx.deleteFrom('sign_in_challenges').where('link_hash', '=', match.link_hash).execute();
     return match !== undefined;
   });

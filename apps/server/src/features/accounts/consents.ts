@@ -10,6 +10,8 @@ declare module '../../platform/context.ts' {
   interface Feature {
     /** Removes what depended on the consent, in the transaction that withdraws it. */
     onConsentWithdrawn?(changes: MemberChanges, memberId: string, kind: ConsentKind): Promise<void>;
+    /** Runs after the transaction that withdraws the consent to all processing. */
+    onProcessingWithdrawn?(context: Context, memberId: string): Promise<void>;
   }
 }
 
@@ -44,9 +46,13 @@ export const consentEndpoints = (context: Context): Endpoint[] => [
   endpoint(withdrawConsent, async ({ params: { kind }, caller }) => {
     await changeMembers(context, [caller.id], async (changes) => {
       const consent = await readMemberRow(changes.tx, caller.id, consents, kind);
-      if (consent) changes.put(caller.id, consents, kind, { withdrawnAt: changes.now, ...consent });
+      // One that was never given is stored as declined, so that the member is not asked again.
+      const declined = { version: consentVersions[kind], givenAt: changes.now };
+      changes.put(caller.id, consents, kind, { withdrawnAt: changes.now, ...(consent ?? declined) });
       for (const feature of context.features) await feature.onConsentWithdrawn?.(changes, caller.id, kind);
     });
+    if (kind === 'processing')
+      for (const feature of context.features) await feature.onProcessingWithdrawn?.(context, caller.id);
     return {};
   }),
 ];

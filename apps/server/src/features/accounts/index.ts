@@ -4,17 +4,19 @@ import { endpoint } from '../../platform/http/endpoint.ts';
 import { sweepRateLimits } from '../../platform/rate-limit.ts';
 import { sweepChallenges } from './challenges.ts';
 import { consentEndpoints } from './consents.ts';
+import { deviceEndpoints } from './devices.ts';
 import { memberGuards } from './guards.ts';
 import { asAccount, readMember } from './members.ts';
 import { onboard } from './onboarding.ts';
 import { passwordEndpoints } from './passwords.ts';
 import { sweepSessions } from './sessions.ts';
 import { signInEndpoints } from './sign-in.ts';
+import { singleSignOnEndpoints } from './single-sign-on.ts';
 
 export { addressOfLink, redeemCode, redeemLink, sendChallenge } from './challenges.ts';
 export { hasConsent, recordConsent } from './consents.ts';
 export type { MemberCaller } from './guards.ts';
-export { provenMember, requireAddress } from './members.ts';
+export { asAccount, memberIdOf, provenMember, readMember, requireAddress } from './members.ts';
 export { onboard } from './onboarding.ts';
 export { createSession } from './sessions.ts';
 
@@ -25,6 +27,8 @@ export const accountsFeature: Feature = {
     ...signInEndpoints(context),
     ...passwordEndpoints(context),
     ...consentEndpoints(context),
+    ...deviceEndpoints(context),
+    ...singleSignOnEndpoints(context),
     endpoint(getAccount, async ({ caller }) => asAccount(await readMember(context.db.read, caller.id))),
     endpoint(completeOnboarding, async ({ body, caller }) => {
       await onboard(context, caller.id, body);

@@ -1,10 +1,11 @@
 import { ApiError } from '@campus/contract';
 import type { Account } from '@campus/contract/accounts';
-import { canonicalAddress, isAllowedAddress } from '@campus/domain/accounts';
+import { canonicalAddress, DAYS_UNTIL_PURGE, isAllowedAddress } from '@campus/domain/accounts';
+import { DAY } from '@campus/domain/time';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Sql, Tables } from '../../platform/database/index.ts';
-import { newId } from '../../platform/secrets.ts';
+import { keyedHash, newId } from '../../platform/secrets.ts';
 
 export type Member = Selectable<Tables['members']>;
 
@@ -21,6 +22,9 @@ export const asAccount = (member: Member): Account => ({
   email: member.email,
   state: stateOf(member),
   hasPassword: member.password_hash !== null,
+  ...(member.deletion_requested_at !== null && {
+    purgeAt: member.deletion_requested_at + DAYS_UNTIL_PURGE * DAY,
+  }),
 });
 
 export function requireAddress(typed: string): string {
@@ -42,12 +46,39 @@ export function requireAllowedAddress({ config }: Context, typed: string): strin
 }
 
 /** The account of an address whose mailbox has just been proven, made if it is new. */
-export function provenMember({ clock }: Context, tx: Sql, email: string): Promise<Member> {
+export function provenMember({ clock }: Context, tx: Sql, email: string, id = newId()): Promise<Member> {
   const now = clock.now();
   return tx
     .insertInto('members')
-    .values({ id: newId(), email, created_at: now, proven_at: now, last_seen_at: now })
-    .onConflict((conflict) => conflict.column('email').doUpdateSet({ proven_at: now }))
+    .values({ id, email, created_at: now, proven_at: now, last_seen_at: now })
+    .onConflict((conflict) => conflict.column('email').doUpdateSet({ proven_at: now, warned_at: null }))
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** `provenMember` under the id that the register holds for the address, which a restore does not take away. */
+export async function registeredMember(context: Context, email: string): Promise<Member> {
+  const { db, config } = context;
+  const address_hash = keyedHash(config, `address:${email}`);
+  const known = await db.read
+    .selectFrom('members')
+    .select('id')
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const { member_id } = await db.register
+    .insertInto('account_ids')
+    .values({ address_hash, member_id: known?.id ?? newId() })
+    .onConflict((conflict) => conflict.column('address_hash').doUpdateSet({ address_hash }))
+    .returning('member_id')
+    .executeTakeFirstOrThrow();
+  return db.write((tx) => provenMember(context, tx, email, member_id));
+}
+
+export async function memberIdOf(db: Sql, typedAddress: string): Promise<string> {
+  const member = db.selectFrom('members').select('id').where('email', '=', requireAddress(typedAddress));
+  return (
+    await member.executeTakeFirstOrThrow(
+      () => new ApiError(404, 'no_such_member', 'No member has that address.'),
+    )
+  ).id;
 }

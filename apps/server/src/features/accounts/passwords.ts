@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
 import { countHit, forgetHits, type RateLimit } from '../../platform/rate-limit.ts';
 import { hashPassword, verifyPassword } from '../../platform/secrets.ts';
-import { ATTEMPTS_PER_IP } from './challenges.ts';
+import { ATTEMPTS_PER_IP, redeemCode } from './challenges.ts';
 import { asAccount, readMember, requireAllowedAddress, type Member } from './members.ts';
 import { signIn } from './sessions.ts';
 
@@ -57,6 +57,7 @@ export const passwordEndpoints = (context: Context): Endpoint[] => [
   endpoint(setPassword, async ({ body, caller, request }) => {
     if (body.currentPassword)
       await memberWithPassword(context, caller.email, body.currentPassword, request.ip);
+    else if (body.code) await redeemCode(context, 'app', caller.email, body.code);
     else await requireFreshProof(context, caller.sessionId);
     const password_hash = await hashPassword(body.password);
     return context.db.write(async (tx) => {

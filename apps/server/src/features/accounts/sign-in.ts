@@ -12,12 +12,12 @@ import type { Context } from '../../platform/context.ts';
 import { signInCookie } from '../../platform/http/cookies.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
 import { addressOfLink, redeemCode, redeemLink, sendChallenge } from './challenges.ts';
-import { provenMember, requireAllowedAddress } from './members.ts';
+import { registeredMember, requireAllowedAddress } from './members.ts';
 import { signIn } from './sessions.ts';
 
 export function signInEndpoints(context: Context): Endpoint[] {
   async function signInByMail(reply: FastifyReply, email: string, device: Device): Promise<SignedIn> {
-    const member = await context.db.write((tx) => provenMember(context, tx, email));
+    const member = await registeredMember(context, email);
     return signIn(context, reply, { member, device, method: 'mail' });
   }
 

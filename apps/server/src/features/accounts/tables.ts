@@ -16,6 +16,8 @@ declare module '../../platform/database/tables.ts' {
       /** The last sign-in that proved the mailbox. */
       proven_at: number;
       last_seen_at: number;
+      /** When the member was told that the address must be proven again. */
+      warned_at: number | null;
       onboarded_at: number | null;
       deletion_requested_at: number | null;
     };
@@ -29,6 +31,8 @@ declare module '../../platform/database/tables.ts' {
       created_at: number;
       last_seen_at: number;
     };
+    /** Devices that were signed out from afar, and so must wipe their data. */
+    ended_sign_ins: { id: string; member_id: string };
     sign_in_challenges: {
       link_hash: string;
       email: string;

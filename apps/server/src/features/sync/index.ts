@@ -2,8 +2,8 @@ import type { Feature } from '../../platform/context.ts';
 import { syncEndpoint } from './exchange.ts';
 
 export { changeMembers, withMembers, type MemberChanges } from './member-changes.ts';
-export { listMemberRows, readMemberRow } from './member-rows.ts';
-export { publish, readPublished } from './published.ts';
-export type { CreatedRow } from './push.ts';
+export { latestMemberRow, listMemberRows, pagesOfMemberRows, readMemberRow } from './member-rows.ts';
+export { listPublished, publish, readPublished } from './published.ts';
+export { applyPushes, type CreatedRow } from './push.ts';
 
 export const syncFeature: Feature = { name: 'sync', endpoints: (context) => [syncEndpoint(context)] };

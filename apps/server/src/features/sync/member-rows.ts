@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Collection, Row } from '@campus/contract';
 import type { Sql } from '../../platform/database/index.ts';
 import { groupingKey } from './encoding.ts';
@@ -5,7 +6,7 @@ import { groupingKey } from './encoding.ts';
 type OwnCollection<Data> = Collection<Data, 'device' | 'server'>;
 
 export interface MemberRowQuery {
-  id?: string;
+  ids?: string[];
   group?: string;
   /** For paging: rows come in the order of their ids. */
   afterId?: string;
@@ -17,7 +18,7 @@ export async function listMemberRows<Data>(
   db: Sql,
   memberId: string,
   collection: OwnCollection<Data>,
-  { id, group, afterId, limit }: MemberRowQuery = {},
+  { ids, group, afterId, limit }: MemberRowQuery = {},
 ): Promise<Row<Data>[]> {
   let query = db
     .selectFrom('member_rows')
@@ -26,7 +27,7 @@ export async function listMemberRows<Data>(
     .where('collection', '=', collection.name)
     .where('data', 'is not', null)
     .orderBy('id');
-  if (id !== undefined) query = query.where('id', '=', id);
+  if (ids !== undefined) query = query.where('id', 'in', ids);
   if (group !== undefined) query = query.where('grouping_key', '=', groupingKey(group));
   if (afterId !== undefined) query = query.where('id', '>', afterId);
   if (limit !== undefined) query = query.limit(limit);
@@ -38,4 +39,38 @@ export const readMemberRow = async <Data>(
   memberId: string,
   collection: OwnCollection<Data>,
   id: string,
-): Promise<Data | undefined> => (await listMemberRows(db, memberId, collection, { id }))[0]?.data;
+): Promise<Data | undefined> => (await listMemberRows(db, memberId, collection, { ids: [id] }))[0]?.data;
+
+const PAGE_ROWS = 2000;
+
+/** All of a member's rows, letting other requests run between pages. */
+export async function* pagesOfMemberRows<Data>(
+  db: Sql,
+  memberId: string,
+  collection: OwnCollection<Data>,
+): AsyncGenerator<Row<Data>[]> {
+  for (let afterId: string | undefined = ''; afterId !== undefined; await setImmediate()) {
+    const page: Row<Data>[] = await listMemberRows(db, memberId, collection, { afterId, limit: PAGE_ROWS });
+    if (page.length > 0) yield page;
+    afterId = page.at(-1)?.id;
+  }
+}
+
+/** The row of a group with the highest `sort`. */
+export async function latestMemberRow<Data>(
+  db: Sql,
+  memberId: string,
+  collection: OwnCollection<Data>,
+  group: string,
+): Promise<Data | undefined> {
+  const row = await db
+    .selectFrom('member_rows')
+    .select('data')
+    .where((stored) =>
+      stored.and({ member_id: memberId, collection: collection.name, grouping_key: groupingKey(group) }),
+    )
+    .orderBy('sort', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return row?.data ? (JSON.parse(row.data) as Data) : undefined;
+}

@@ -47,3 +47,15 @@ export async function readPublished<Data>(
     .executeTakeFirst();
   return row?.data ? (JSON.parse(row.data) as Data) : undefined;
 }
+
+export async function listPublished<Data>(
+  db: Sql,
+  collection: Collection<Data, 'published'>,
+): Promise<Row<Data>[]> {
+  const rows = await db
+    .selectFrom('published_rows')
+    .select(['id', 'data'])
+    .where('collection', '=', collection.name)
+    .execute();
+  return rows.flatMap(({ id, data }) => (data ? [{ id, data: JSON.parse(data) as Data }] : []));
+}

@@ -1,3 +1,4 @@
+import type { Register } from './register.ts';
 import type { AliasedRawBuilder, SelectQueryBuilder } from 'kysely';
 import type { Sql } from './tables.ts';
 
@@ -10,6 +11,11 @@ export interface Engine {
   readonly read: Sql;
   /** For the migrator, which runs its own transactions. */
   readonly writer: Sql;
+  /** A file or schema of its own. Never use it inside `write`. */
+  readonly register: Register;
+  createRegister(): Promise<void>;
+  /** Clears deleted rows out of the files that the engine keeps beside its tables. */
+  scrub(): Promise<void>;
   /** One durable transaction. `work` runs again after a deadlock, so it must have no other effect. */
   write<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result>;
   /** Locks the selected rows until the transaction ends. Lock members first, through `changeMembers`. */

@@ -33,7 +33,7 @@ export async function migrate(engine: Engine, migrations: Record<string, Migrati
   const { error } = await new Migrator({
     db: engine.writer,
     provider,
-    allowUnorderedMigrations: true,
   }).migrateToLatest();
   if (error) throw new Error('The database could not be migrated.', { cause: error });
+  await engine.createRegister();
 }

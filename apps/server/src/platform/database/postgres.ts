@@ -1,6 +1,7 @@
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Engine } from './engine.ts';
+import { createRegisterTables, type Register } from './register.ts';
 import type { Tables } from './tables.ts';
 
 const DEADLOCK = '40P01';
@@ -27,6 +28,16 @@ export function openPostgres(connectionString: string): Engine {
 
   return {
     name: 'postgres',
+    register: (db as unknown as Register).withSchema('register'),
+    createRegister: () =>
+      (db as unknown as Register).transaction().execute(async (tx) => {
+        // "If not exists" alone can still collide when two servers start together.
+        await sql`select pg_advisory_xact_lock(hashtext('register'))`.execute(tx);
+        await sql`create schema if not exists register`.execute(tx);
+        await createRegisterTables(tx, 'register.');
+      }),
+    // Vacuuming does this in its own time.
+    scrub: () => Promise.resolve(),
     read: db,
     writer: db,
     async write(work) {

@@ -1,7 +1,9 @@
+import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import { sqliteDialect, type SqliteConnection } from '@campus/sync';
 import { Kysely, sql } from 'kysely';
 import type { Engine } from './engine.ts';
+import { createRegisterTables, type RegisterTables } from './register.ts';
 import type { Tables } from './tables.ts';
 
 const CACHED_STATEMENTS = 500;
@@ -31,10 +33,10 @@ export function nodeSqliteConnection(database: DatabaseSync): SqliteConnection {
   };
 }
 
-function connect(file: string, pragmas: string): Kysely<Tables> {
+function connect<Schema = Tables>(file: string, pragmas: string): Kysely<Schema> {
   const database = new DatabaseSync(file, { timeout: 5000 });
   database.exec(pragmas);
-  return new Kysely<Tables>({ dialect: sqliteDialect(nodeSqliteConnection(database)) });
+  return new Kysely<Schema>({ dialect: sqliteDialect(nodeSqliteConnection(database)) });
 }
 
 export function openSqlite(file: string): Engine {
@@ -44,8 +46,18 @@ export function openSqlite(file: string): Engine {
     'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -32000',
   );
   const read = connect(file, 'pragma query_only = on; pragma cache_size = -16000');
+  const register = connect<RegisterTables>(
+    join(file, '../register.sqlite'),
+    'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on',
+  );
   return {
     name: 'sqlite',
+    register,
+    createRegister: () => createRegisterTables(register, ''),
+    async scrub() {
+      await sql`pragma wal_checkpoint(truncate)`.execute(writer);
+      await sql`pragma wal_checkpoint(truncate)`.execute(register);
+    },
     read,
     writer,
     write: (work) => writer.transaction().execute(work),
@@ -70,6 +82,7 @@ export function openSqlite(file: string): Engine {
       return primaryCode === SQLITE_BUSY || primaryCode === SQLITE_IOERR ? 'database_unavailable' : undefined;
     },
     async close() {
+      await register.destroy();
       await read.destroy();
       await writer.destroy();
     },

@@ -6,7 +6,15 @@ import type { Kysely } from 'kysely';
  */
 export interface Tables {
   /** One row. */
-  campus_state: { id: number; kind: 'demo' | 'real'; epoch: string; published_version: number };
+  campus_state: {
+    id: number;
+    kind: 'demo' | 'real';
+    epoch: string;
+    key_check: string;
+    published_version: number;
+  };
+  mail_queue: { id: string; sealed: string; attempts: number; next_at: number; expires_at: number };
+  job_runs: { name: string; ran_at: number; succeeded: number };
   rate_limits: { key: string; hits: number; resets_at: number };
 }
 

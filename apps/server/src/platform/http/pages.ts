@@ -8,10 +8,11 @@ import { notFound } from './errors.ts';
 const IMMUTABLE = /[\\/](_expo|assets)[\\/]/;
 
 /** Serves the built member app, console and store page. Any other address of theirs gets their page. */
-export async function addPages(app: FastifyInstance): Promise<void> {
+export async function addPages(app: FastifyInstance, isDemo: boolean): Promise<void> {
   const options = {
     preCompressed: true,
     cacheControl: false,
+    allowedPath: (path) => isDemo || !path.endsWith('demo.html'),
     suppressWarning: true,
     setHeaders: (reply, path) =>
       void reply.header(
@@ -31,9 +32,10 @@ export async function addPages(app: FastifyInstance): Promise<void> {
     const [path = ''] = request.url.split('?');
     const area = path.split('/')[1];
     const isPage = request.headers.accept?.includes('text/html') || extname(path) === '';
-    if (request.method !== 'GET' || area === 'api' || !isPage) throw notFound('address');
+    if (request.method !== 'GET' || area === 'api' || (area === 'demo' && !isDemo) || !isPage)
+      throw notFound('address');
     if (area === 'console') return reply.sendFile('index.html', consoleBuildDir);
-    if (area === 'store') return reply.sendFile('store.html', consoleBuildDir);
+    if (area === 'store' || area === 'demo') return reply.sendFile(`${area}.html`, consoleBuildDir);
     return reply.sendFile('index.html');
   });
 }

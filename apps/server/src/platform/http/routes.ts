@@ -26,6 +26,7 @@ const SECURITY: Record<Access, Record<string, string[]>[]> = {
   operator: consoleSignIn,
   admin: consoleSignIn,
   clerk: [{ storeCookie: [] }],
+  monitor: [{ metricsToken: [] }],
 };
 
 function schemaOf(route: Route, feature: string): FastifySchema {

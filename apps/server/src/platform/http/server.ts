@@ -53,6 +53,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
       components: {
         securitySchemes: {
           appToken: { type: 'http', scheme: 'bearer' },
+          metricsToken: { type: 'http', scheme: 'bearer' },
           appCookie: cookieScheme('app'),
           consoleCookie: cookieScheme('console'),
           storeCookie: cookieScheme('store'),
@@ -61,8 +62,9 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     },
   });
 
+  for (const feature of context.features) feature.observe?.(context, app);
   await addRoutes(app, context);
   app.get('/api/openapi.json', { schema: { hide: true } }, () => app.swagger());
-  await addPages(app);
+  await addPages(app, context.config.demo);
   return app;
 }

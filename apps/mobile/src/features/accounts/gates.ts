@@ -1,0 +1,4 @@
+import { onDemand } from '@/ui';
+
+export const OnboardingScreen = onDemand(() => import('./onboarding-screen'));
+export const DeletingScreen = onDemand(() => import('./deleting-screen'));

@@ -1,0 +1,116 @@
+import type { RouteReply } from '@campus/contract';
+import type { Device, SignedIn } from '@campus/contract/accounts';
+import { getCampus } from '@campus/contract/campus';
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
+import type { Wording } from '@/platform/errors';
+import { t } from '@/platform/i18n';
+import { publicServer } from '@/platform/network';
+import { onPhone } from '@/platform/outside';
+import { beginSession } from '@/platform/session';
+import { readDeviceValue, writeDeviceValue } from '@/platform/storage/device-values';
+import { RadioList } from '@/ui';
+
+type Campus = RouteReply<typeof getCampus>;
+
+/** Remembered, so that the demo's airplane switch is there after a start without the server. */
+export function usePublicCampus(): Campus | undefined {
+  const [campus, setCampus] = useState(() => readDeviceValue<Campus>('campus'));
+  useEffect(() => {
+    publicServer.api(getCampus).then(
+      (fresh) => {
+        writeDeviceValue('campus', fresh);
+        setCampus(fresh);
+      },
+      () => undefined,
+    );
+  }, []);
+  return campus;
+}
+
+export function thisDevice(shared: boolean): Device {
+  if (onPhone) return { kind: 'phone', name: Platform.OS === 'ios' ? 'iOS' : 'Android' };
+  const first = (names: string[]): string | undefined =>
+    names.find((name) => navigator.userAgent.includes(name));
+  const name = [
+    first(['Firefox', 'Edg', 'Samsung', 'Chrome', 'Safari'])?.replace('Edg', 'Edge'),
+    first(['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux']),
+  ];
+  return { kind: shared ? 'sharedBrowser' : 'ownBrowser', name: name.filter(Boolean).join(', ') };
+}
+
+export async function enter(signedIn: SignedIn, shared: boolean): Promise<void> {
+  await beginSession(signedIn, shared);
+  router.replace('/');
+}
+
+/** A browser is taken to be shared until the member says otherwise; in the demo it is the other way round. */
+export function useDeviceQuestion(campus: Campus | undefined): {
+  shared: boolean;
+  question: ReactElement | null;
+} {
+  const [answer, setAnswer] = useState<boolean>();
+  const shared = !onPhone && (answer ?? !campus?.demo);
+  const options = [
+    {
+      value: false,
+      label: t('My own device', '내 기기'),
+      detail: t('Stays signed in and works offline', '로그인이 유지되고 오프라인에서도 쓸 수 있어요'),
+    },
+    {
+      value: true,
+      label: t('A shared computer', '공용 컴퓨터'),
+      detail: t(
+        'Keeps nothing, and signs out after 30 idle minutes',
+        '아무것도 저장하지 않고, 30분 동안 쓰지 않으면 로그아웃돼요',
+      ),
+    },
+  ];
+  return {
+    shared,
+    question: onPhone ? null : (
+      <RadioList
+        label={t('Whose device is this?', '어떤 기기인가요?')}
+        options={options}
+        value={shared}
+        onChange={setAnswer}
+      />
+    ),
+  };
+}
+
+export function signInWording(campus?: Campus): Wording {
+  const domains = campus?.allowedDomains.map((domain) => `@${domain}`).join(', ') ?? '';
+  const refusals: Wording = {
+    invalid_address: t('Enter your whole university address.', '학교 이메일 주소 전체를 입력해 주세요.'),
+    domain_not_allowed: t(
+      `Use your university address ${domains}`,
+      `학교 이메일 주소를 사용해 주세요 ${domains}`,
+    ),
+    wrong_code: t(
+      'That code is wrong or has expired. Check it, or ask for a new one.',
+      '코드가 틀렸거나 만료됐어요. 다시 확인하거나 새 코드를 받아 주세요.',
+    ),
+    wrong_password: t(
+      'That address and password do not match. You can sign in with a mailed code instead.',
+      '이메일 주소와 비밀번호가 맞지 않아요. 메일로 받은 코드로도 로그인할 수 있어요.',
+    ),
+    link_expired: t(
+      'This link has been used or has expired. Ask for a new one.',
+      '이미 사용했거나 만료된 링크예요. 새 링크를 받아 주세요.',
+    ),
+    sso_failed: t(
+      'The university sign-in did not go through. Try again, or use a mailed code.',
+      '학교 계정으로 로그인하지 못했어요. 다시 시도하거나 메일 코드를 이용해 주세요.',
+    ),
+    address_not_verified: t(
+      'The university has not verified this address. Use a mailed code.',
+      '학교에서 확인되지 않은 주소예요. 메일 코드를 이용해 주세요.',
+    ),
+  };
+  return {
+    ...Object.fromEntries(Object.entries(refusals).map(([code, text]) => [code, `${text} (${code})`])),
+    unreachable: t("Can't sign in right now – retry", '지금은 로그인할 수 없어요. 다시 시도해 주세요'),
+  };
+}

@@ -1,0 +1,1 @@
+export { LessonOfTheDay, LessonsCard } from './cards';

@@ -1,0 +1,2 @@
+export { Adherence, readAdherence } from './adherence';
+export { DosesCard } from './doses-card';

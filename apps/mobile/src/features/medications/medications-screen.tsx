@@ -1,0 +1,187 @@
+import type { Row as Stored } from '@campus/contract';
+import { schedules } from '@campus/contract/medications';
+import type { Schedule } from '@campus/domain/medications';
+import { addDays, timeOfDaySchema } from '@campus/domain/time';
+import { useState, type ReactElement } from 'react';
+import { DoseReminderSwitch } from '@/features/reminders';
+import { newId, useRows, useStore, useToday } from '@/platform/data';
+import { t } from '@/platform/i18n';
+import {
+  attempt,
+  Button,
+  Caption,
+  Card,
+  Columns,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Row,
+  Screen,
+  Stack,
+  TextField,
+  toast,
+} from '@/ui';
+import { FormSheet, unlessProblems, useFields } from '@/ui/form';
+import { daysProblem, describeDays, EVERY_DAY, WeekdayField } from '@/ui/weekday-field';
+import { WhenField } from '@/ui/when-field';
+
+const MAX_TIMES = 12;
+
+function ScheduleSheet({
+  editing,
+  onClose,
+}: {
+  editing?: Stored<Schedule>;
+  onClose: () => void;
+}): ReactElement {
+  const store = useStore();
+  const today = useToday();
+  const old = editing?.data;
+  // What was due on earlier days stays as it was.
+  const ended = editing
+    ? [
+        {
+          id: editing.id,
+          data: editing.data.startDate < today ? { ...editing.data, endDate: addDays(today, -1) } : null,
+        },
+      ]
+    : [];
+  const form = useFields({
+    initial: {
+      name: old?.name ?? '',
+      dose: old?.dose ?? '',
+      times: old?.times ?? ['08:00'],
+      days: old?.days ?? EVERY_DAY,
+    },
+    read: ({ name, dose, times, days }) =>
+      unlessProblems(
+        {
+          name: name.trim() ? undefined : t('Enter the medication’s name.', '약 이름을 입력해 주세요.'),
+          days: daysProblem(days),
+          times: times.every((time) => timeOfDaySchema.safeParse(time).success)
+            ? undefined
+            : t('Choose a time.', '시간을 골라 주세요.'),
+        },
+        () => ({ name, dose: dose.trim() || undefined, times: [...new Set(times)].sort(), days }),
+      ),
+    async save(edited) {
+      const course = old?.course ?? newId();
+      await store.write(schedules, [
+        ...ended,
+        { id: `${course}:${today}`, data: { ...edited, course, startDate: today } },
+      ]);
+      onClose();
+    },
+  });
+  const times = form.field('times');
+  const stop = (row: Stored<Schedule>): void => {
+    attempt(
+      store
+        .write(schedules, ended)
+        .then(() =>
+          toast(t('Schedule ended', '복약 일정을 끝냈어요'), () => store.put(schedules, row.id, row.data)),
+        ),
+    );
+    onClose();
+  };
+  return (
+    <FormSheet title={t('Medication schedule', '복약 일정')} form={form} onClose={onClose}>
+      <Columns>
+        <TextField autoFocus label={t('Name', '약 이름')} maxLength={200} {...form.field('name')} />
+        <TextField label={t('Dose (optional)', '용량(선택)')} maxLength={200} {...form.field('dose')} />
+      </Columns>
+      {times.value.map((time, index) => (
+        <Row key={index} style={{ alignItems: 'flex-end' }}>
+          <Stack grow>
+            <WhenField
+              mode="time"
+              label={t(`Time ${index + 1}`, `시간 ${index + 1}`)}
+              value={time}
+              error={time ? undefined : times.error}
+              onChange={(chosen) =>
+                times.onChange(times.value.map((one, place) => (place === index ? chosen : one)))
+              }
+            />
+          </Stack>
+          {times.value.length > 1 && (
+            <IconButton
+              icon="x"
+              label={t(`Remove time ${index + 1}`, `시간 ${index + 1} 삭제`)}
+              onPress={() => times.onChange(times.value.filter((_, place) => place !== index))}
+            />
+          )}
+        </Row>
+      ))}
+      {times.value.length < MAX_TIMES && (
+        <Button
+          kind="plain"
+          icon="plus"
+          label={t('Add a time', '시간 추가')}
+          onPress={() => times.onChange([...times.value, '20:00'])}
+        />
+      )}
+      <WeekdayField {...form.field('days')} />
+      {editing && (
+        <Button
+          kind="plain"
+          icon="trash"
+          label={t('End this schedule', '이 일정 끝내기')}
+          onPress={() => stop(editing)}
+        />
+      )}
+    </FormSheet>
+  );
+}
+
+export default function MedicationsScreen(): ReactElement {
+  const { data, isLoading } = useRows(schedules);
+  const current = data.filter((row) => !row.data.endDate);
+  const [sheet, setSheet] = useState<{ editing?: Stored<Schedule> }>();
+  return (
+    <Screen
+      title={t('Medication schedules', '복약 일정')}
+      parent="/records"
+      loading={isLoading}
+      footer={<Button icon="plus" label={t('Add a schedule', '일정 추가')} onPress={() => setSheet({})} />}
+    >
+      <Card>
+        {current.length === 0 && (
+          <EmptyState
+            icon="pill"
+            color="medication"
+            title={t(
+              'No schedules yet – add what you take',
+              '아직 일정이 없어요. 복용하는 약을 추가해 보세요',
+            )}
+            text={t(
+              'Each day’s doses then wait on Home, one tap each.',
+              '그날의 복약이 홈에 표시되고, 한 번 눌러 기록할 수 있어요.',
+            )}
+          />
+        )}
+        {current.map((row) => (
+          <ListRow
+            key={row.id}
+            icon="pill"
+            color="medication"
+            title={[row.data.name, row.data.dose].filter(Boolean).join(' ')}
+            detail={`${row.data.times.join(', ')} · ${describeDays(row.data.days)}`}
+            onPress={() => setSheet({ editing: row })}
+          />
+        ))}
+      </Card>
+      {current.length > 0 && (
+        <Card>
+          <DoseReminderSwitch />
+        </Card>
+      )}
+      <Caption>
+        {t(
+          'Campus Health only keeps your notes. Ask your prescriber about doses.',
+          '캠퍼스 헬스는 기록만 도와요. 용량은 처방한 의료진과 상의하세요.',
+        )}
+      </Caption>
+      {sheet && <ScheduleSheet editing={sheet.editing} onClose={() => setSheet(undefined)} />}
+    </Screen>
+  );
+}

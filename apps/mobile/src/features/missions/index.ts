@@ -1,0 +1,1 @@
+export { JoinedMissions, MissionsCard } from './cards';

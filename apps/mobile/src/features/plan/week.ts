@@ -1,0 +1,32 @@
+import type { Row } from '@campus/contract';
+import { planItems, planTicks } from '@campus/contract/plan';
+import { tickId, type PlanItem } from '@campus/domain/plan';
+import { addDays, dayNumber, type IsoDate } from '@campus/domain/time';
+import type { LocalStore } from '@campus/sync';
+import { useStoreQuery } from '@/platform/data';
+import { attempt } from '@/ui';
+
+export interface Week {
+  items: Row<PlanItem>[];
+  ticks: Set<string>;
+}
+
+export async function readWeek(store: LocalStore, weekStart: IsoDate, weeks = 1): Promise<Week> {
+  const span = { from: dayNumber(weekStart), to: dayNumber(weekStart) + 7 * weeks };
+  const items = (await store.list(planItems, span)).sort((a, b) => a.data.text.localeCompare(b.data.text));
+  return { items, ticks: new Set((await store.list(planTicks, span)).map(({ id }) => id)) };
+}
+
+export function useWeek(weekStart: IsoDate): Week & { isLoading: boolean } {
+  const { data, isLoading } = useStoreQuery(['week', weekStart], [planItems, planTicks], (store) =>
+    readWeek(store, weekStart),
+  );
+  return { items: data?.items ?? [], ticks: data?.ticks ?? new Set(), isLoading };
+}
+
+export const setTick = (store: LocalStore, { id, data }: Row<PlanItem>, day: number, isDone: boolean): void =>
+  attempt(
+    store.write(planTicks, [
+      { id: tickId(id, day), data: isDone ? { date: addDays(data.weekStart, day) } : null },
+    ]),
+  );

@@ -1,0 +1,2 @@
+export { BalanceButton, BalanceFigure } from './balance';
+export { recordsThatWillEarn } from './pending';

@@ -1,0 +1,62 @@
+import { errorCode, UNREACHABLE } from '@campus/contract';
+import { OWN_ROW_ID } from '@campus/contract/accounts';
+import { getRecommendations, recommendations, type Advice } from '@campus/contract/recommendations';
+import { measurements } from '@campus/contract/records';
+import { recommendByRules } from '@campus/domain/recommendation-rules';
+import { factsOf } from '@campus/domain/recommendations';
+import { yearOf } from '@campus/domain/time';
+import { useState } from 'react';
+import { usePreferences, useProfile } from '@/features/accounts';
+import { useCheckups, useLens } from '@/features/checkups';
+import { useResponses } from '@/features/questionnaires';
+import type { Action } from '@/platform/action';
+import { useDataSource, useRow, useRows, useServerAction, useStore, useToday } from '@/platform/data';
+import { language, t } from '@/platform/i18n';
+
+type Shown = Pick<Advice, 'items' | 'createdAt' | 'shared' | 'refreshedDay'>;
+
+/** The server's list or, when the server is out of reach, the same rules run on this device. */
+export function useAdvice(): {
+  advice: Shown | undefined;
+  isLoading: boolean;
+  getting: Action<[refresh: boolean]>;
+} {
+  const store = useStore();
+  const stored = useRow(recommendations, OWN_ROW_ID);
+  const [workedOutAt, setWorkedOutAt] = useState<number>();
+  const profile = useProfile();
+  const weighed = useRows(measurements, { group: 'weight', order: 'desc', limit: 1 }).data[0]?.data;
+  const data = {
+    hidesDiet: usePreferences().hideWeightAndDiet,
+    checkups: useCheckups().data,
+    lens: useLens(),
+    responses: useResponses().data,
+    latestWeightKg: weighed?.type === 'weight' ? weighed.value1 : undefined,
+    year: yearOf(useToday()),
+  };
+  const { engine } = useDataSource();
+  const getting = useServerAction(
+    async (api, refresh: boolean) => {
+      // The answers that were just given must be there first.
+      await engine.sync();
+      try {
+        await api(getRecommendations, { body: { language: language.get(), refresh } });
+        setWorkedOutAt(undefined);
+      } catch (error) {
+        if (errorCode(error) !== UNREACHABLE) throw error;
+        setWorkedOutAt(store.now());
+      }
+    },
+    { refresh_used: t('You can refresh again tomorrow.', '내일 다시 새로 받을 수 있어요.') },
+  );
+  const advice =
+    workedOutAt && profile
+      ? { items: recommendByRules(factsOf({ ...data, profile })), createdAt: workedOutAt }
+      : stored.data;
+  const items = advice?.items.filter(({ category }) => !data.hidesDiet || category !== 'diet') ?? [];
+  return {
+    advice: advice && items.length > 0 ? { ...advice, items } : undefined,
+    isLoading: stored.isLoading,
+    getting,
+  };
+}

@@ -1,0 +1,7 @@
+import { onDemand } from '@/ui';
+
+export { announceSaved } from './announce';
+export { contextNames, describeRecord, formatIn, typeNames } from './describe';
+export { daySpan, readTotals } from './totals';
+
+export const RecordSheet = onDemand(() => import('./record-sheet'));

@@ -1,0 +1,194 @@
+import type { Row as Stored } from '@campus/contract';
+import { measurements } from '@campus/contract/records';
+import type { Measurement, MeasurementType } from '@campus/domain/records';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { usePreferences } from '@/features/accounts';
+import { Adherence } from '@/features/medications';
+import { useGrowingRows, useStore } from '@/platform/data';
+import { formatWhen, t } from '@/platform/i18n';
+import {
+  Button,
+  Caption,
+  Card,
+  Chips,
+  EmptyState,
+  IconButton,
+  ListRow,
+  Row,
+  Screen,
+  Skeleton,
+  Stack,
+  Text,
+  removeWithUndo,
+} from '@/ui';
+import { LongList } from '@/ui/long-list';
+import { SwipeRow } from '@/ui/swipe-row';
+import { describeRecord, typeIcons, typeNames, typeOptions } from './describe';
+import { RecordChart } from './record-chart';
+import RecordSheet from './record-sheet';
+
+function RecordRow({
+  row: { id, data },
+  onEdit,
+}: {
+  row: Stored<Measurement>;
+  onEdit: () => void;
+}): ReactElement {
+  const store = useStore();
+  const { title, kind } = describeRecord(data, usePreferences());
+  const remove = (): void => removeWithUndo(store, measurements, { id, data });
+  return (
+    <SwipeRow onEdit={onEdit} onDelete={remove}>
+      <Row gap={0} testID="record">
+        <Stack gap={0} grow>
+          <Text bold>{title}</Text>
+          <Caption>{[formatWhen(data.takenAt, 'fullMoment'), kind].filter(Boolean).join(' · ')}</Caption>
+          {data.note ? (
+            <Caption color="text" numberOfLines={2}>
+              {data.note}
+            </Caption>
+          ) : null}
+        </Stack>
+        {data.type === 'diet' && data.foods.length > 0 && (
+          <IconButton
+            icon="activity"
+            color="muted"
+            label={t(`Open in the simulator: ${title}`, `시뮬레이터에서 열기: ${title}`)}
+            onPress={() => router.navigate({ pathname: '/simulator', params: { record: id } })}
+          />
+        )}
+        <IconButton
+          icon="pencil"
+          color="muted"
+          label={t(`Edit ${title}`, `${title} 수정`)}
+          onPress={onEdit}
+        />
+        <IconButton
+          icon="trash"
+          color="muted"
+          label={t(`Delete ${title}`, `${title} 삭제`)}
+          onPress={remove}
+        />
+      </Row>
+    </SwipeRow>
+  );
+}
+
+function RecordList({
+  tabs,
+  type,
+  onEdit,
+}: {
+  tabs: ReactElement;
+  type: MeasurementType;
+  onEdit: (row: Stored<Measurement>) => void;
+}): ReactElement {
+  const units = usePreferences();
+  const { data: rows, isLoading, more } = useGrowingRows(measurements, type);
+  const latest = rows[0]?.data;
+  const header = isLoading ? (
+    <Skeleton />
+  ) : (
+    <Card>
+      {latest ? (
+        <>
+          <Stack gap={0}>
+            <Caption>
+              {t(
+                `Latest, ${formatWhen(latest.takenAt, 'moment')}`,
+                `최근 기록, ${formatWhen(latest.takenAt, 'moment')}`,
+              )}
+            </Caption>
+            <Text
+              size={type === 'diet' || type === 'medication' ? 'heading' : 'title'}
+              color={type}
+              numberOfLines={2}
+            >
+              {describeRecord(latest, units).title}
+            </Text>
+          </Stack>
+          <RecordChart
+            type={type}
+            footer={type === 'medication' ? (days) => <Adherence days={days} /> : undefined}
+          />
+        </>
+      ) : (
+        <EmptyState
+          icon={typeIcons[type]}
+          color={type}
+          title={t('No records yet – add your first', '아직 기록이 없어요. 첫 기록을 남겨 보세요')}
+          text={t(
+            'Or import them from another app or a spreadsheet.',
+            '다른 앱이나 스프레드시트에서 가져올 수도 있어요.',
+          )}
+        />
+      )}
+      {type === 'medication' && (
+        <ListRow
+          icon="calendarDays"
+          color="medication"
+          title={t('Medication schedules', '복약 일정')}
+          href="/medications"
+        />
+      )}
+    </Card>
+  );
+  return (
+    <LongList
+      items={rows}
+      header={
+        <>
+          {tabs}
+          {header}
+        </>
+      }
+      onEndReached={more}
+      renderItem={(row) => <RecordRow row={row} onEdit={() => onEdit(row)} />}
+    />
+  );
+}
+
+export default function RecordsScreen(): ReactElement {
+  const options = typeOptions(usePreferences());
+  const asked = useLocalSearchParams<{ type?: string }>().type;
+  const type = (options.find(({ value }) => value === asked) ?? options[0])?.value ?? 'bp';
+  const [sheet, setSheet] = useState<{ editing?: Stored<Measurement> }>();
+  const name = typeNames()[type];
+  return (
+    <Screen
+      fill
+      title={t('Records', '기록')}
+      actions={
+        <IconButton
+          icon="fileUp"
+          label={t('Import a file', '파일 가져오기')}
+          onPress={() => router.push('/import')}
+        />
+      }
+      footer={
+        <Button
+          icon="plus"
+          label={t(`Add ${name.toLowerCase()}`, `${name} 추가`)}
+          onPress={() => setSheet({})}
+        />
+      }
+    >
+      <RecordList
+        key={type}
+        tabs={
+          <Chips
+            bare
+            label={t('Type', '종류')}
+            options={options}
+            value={type}
+            onChange={(chosen) => router.setParams({ type: chosen })}
+          />
+        }
+        type={type}
+        onEdit={(editing) => setSheet({ editing })}
+      />
+      {sheet && <RecordSheet type={type} editing={sheet.editing} onClose={() => setSheet(undefined)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,2 @@
+export { DueNow, ReminderScheduler } from './notices';
+export { DoseReminderSwitch, PermissionNotice } from './switches';

@@ -1,0 +1,70 @@
+import { OWN_ROW_ID } from '@campus/contract/accounts';
+import { reminderSettings } from '@campus/contract/reminders';
+import { defaultReminderSettings, type ReminderSettings } from '@campus/domain/reminders';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AppState, Linking } from 'react-native';
+import { useDataSource, useRow, useStore } from '@/platform/data';
+import { t } from '@/platform/i18n';
+import { askToNotify, hasNotifications, mayNotify } from '@/platform/notifications';
+import { attempt, Button, Checkbox, Notice } from '@/ui';
+
+export function useReminderSettings(): [ReminderSettings, (change: Partial<ReminderSettings>) => void] {
+  const store = useStore();
+  const settings = useRow(reminderSettings, OWN_ROW_ID).data ?? defaultReminderSettings;
+  return [settings, (change) => attempt(store.put(reminderSettings, OWN_ROW_ID, { ...settings, ...change }))];
+}
+
+/** Shown wherever a reminder is switched on, so that the first one asks for the permission. */
+export function PermissionNotice(): ReactElement | null {
+  const { engine } = useDataSource();
+  const [isAllowed, setIsAllowed] = useState(true);
+  useEffect(() => {
+    // A sync rebuilds the notifications, which could not be scheduled before.
+    attempt(
+      askToNotify()
+        .then(setIsAllowed)
+        .then(() => engine.sync()),
+    );
+    const returning = AppState.addEventListener('change', () => attempt(mayNotify().then(setIsAllowed)));
+    return () => returning.remove();
+  }, [engine]);
+  if (!hasNotifications)
+    return (
+      <Notice
+        text={t(
+          'In a browser, reminders show on Home while the app is open.',
+          '브라우저에서는 앱이 열려 있을 때 홈에 알림이 표시돼요.',
+        )}
+      />
+    );
+  return isAllowed ? null : (
+    <Notice
+      tone="caution"
+      text={t(
+        'Notifications are off for Campus Health. In your phone’s settings, open Notifications and allow them.',
+        '캠퍼스 헬스의 알림이 꺼져 있어요. 휴대폰 설정의 알림에서 허용해 주세요.',
+      )}
+    >
+      <Button
+        kind="secondary"
+        label={t('Open settings', '설정 열기')}
+        onPress={() => attempt(Linking.openSettings())}
+      />
+    </Notice>
+  );
+}
+
+export function DoseReminderSwitch({ quiet }: { quiet?: boolean }): ReactElement {
+  const [{ doses }, change] = useReminderSettings();
+  return (
+    <>
+      <Checkbox
+        label={t('Remind me of doses', '복약 알림 받기')}
+        detail={t('At each schedule’s times', '일정에 정한 시간마다')}
+        value={doses}
+        onChange={(on) => change({ doses: on })}
+      />
+      {doses && !quiet && <PermissionNotice />}
+    </>
+  );
+}

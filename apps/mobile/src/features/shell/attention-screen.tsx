@@ -1,0 +1,60 @@
+import { measurements } from '@campus/contract/records';
+import type { RefusedEdit } from '@campus/sync';
+import { useState, type ReactElement } from 'react';
+import { usePreferences } from '@/features/accounts';
+import { describeRecord, RecordSheet } from '@/features/records';
+import { useRefusedEdits, useStore } from '@/platform/data';
+import { formatWhen, t } from '@/platform/i18n';
+import { attempt, Button, Card, EmptyState, ListRow, Notice, Screen } from '@/ui';
+
+function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
+  const store = useStore();
+  const units = usePreferences();
+  const [fixing, setFixing] = useState(false);
+  const record =
+    edit.collection === measurements.name ? measurements.schema.safeParse(edit.data).data : undefined;
+  const dismiss = (): void => attempt(store.dismiss(edit.entry));
+  const reason =
+    edit.reason === 'in_future'
+      ? t(
+          'Its date is in the future. This device’s clock may have been wrong.',
+          '날짜가 미래로 되어 있어요. 기기의 시계가 틀렸을 수 있어요.',
+        )
+      : t(
+          `The server did not accept its values. (${edit.reason})`,
+          `서버가 이 값을 받지 않았어요. (${edit.reason})`,
+        );
+  return (
+    <Card>
+      <ListRow
+        title={record ? describeRecord(record, units).title : t('An edit', '변경 사항')}
+        detail={record ? formatWhen(record.takenAt, 'fullMoment') : JSON.stringify(edit.data)}
+      />
+      <Notice tone="caution" text={reason} />
+      {record && <Button label={t('Fix and save', '고쳐서 저장')} onPress={() => setFixing(true)} />}
+      <Button kind="plain" label={t('Discard', '버리기')} onPress={dismiss} />
+      {record && fixing && (
+        <RecordSheet
+          type={record.type}
+          editing={{ id: edit.id, data: record }}
+          onSaved={dismiss}
+          onClose={() => setFixing(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export default function AttentionScreen(): ReactElement {
+  const refused = useRefusedEdits();
+  return (
+    <Screen title={t('Needs attention', '확인 필요')} parent="/">
+      {refused.length === 0 && (
+        <EmptyState icon="check" title={t('Nothing needs your attention', '확인할 내용이 없어요')} />
+      )}
+      {refused.map((edit) => (
+        <RefusedCard key={edit.entry} edit={edit} />
+      ))}
+    </Screen>
+  );
+}

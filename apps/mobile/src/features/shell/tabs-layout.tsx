@@ -1,0 +1,19 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useIsWide } from '@/ui';
+import { Navigation } from './navigation';
+
+export default function TabsLayout(): ReactElement {
+  const isWide = useIsWide();
+  return (
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={() => !isWide && <Navigation />}
+    >
+      {['index', 'health', 'records', 'campus', 'simulator'].map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,7 @@
+// A page cannot schedule anything for after it has closed.
+
+export const hasNotifications = false;
+export const mayNotify = (): Promise<boolean> => Promise.resolve(true);
+export const askToNotify = mayNotify;
+export const replaceNotifications = (): Promise<unknown> => Promise.resolve();
+export const clearNotifications = replaceNotifications;

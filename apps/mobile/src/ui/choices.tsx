@@ -1,0 +1,200 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, View, type ViewStyle } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Row, Stack } from './layout';
+import { Caption, Text } from './text';
+import { Labelled } from './text-field';
+import { pressedStyle, radius, space, TAP_SIZE, useColors, type Color } from './theme';
+
+interface ToggleProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+  disabled?: boolean;
+  style: ViewStyle;
+  children: ReactNode;
+}
+
+export function Toggle({ label, checked, onPress, style, ...rest }: ToggleProps): ReactElement {
+  // On the web a Pressable answers Space only in the role of a button.
+  const onKeyDown = (event: { key: string; preventDefault(): void }): void => {
+    if (event.key !== ' ' || rest.disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      {...rest}
+      {...(Platform.OS === 'web' && ({ onKeyDown } as object))}
+      aria-label={label}
+      aria-checked={checked}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        { minHeight: TAP_SIZE, minWidth: TAP_SIZE, flexDirection: 'row', alignItems: 'center' },
+        style,
+        (pressed || rest.disabled) && pressedStyle,
+      ]}
+    />
+  );
+}
+
+export function Mark({ checked, round }: { checked: boolean; round?: boolean }): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={{
+        width: 24,
+        height: 24,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderWidth: 2,
+        borderRadius: round ? radius.round : 7,
+        borderColor: colors[checked ? 'action' : 'border'],
+        backgroundColor: checked ? colors.action : undefined,
+      }}
+    >
+      {checked && <Icon name="check" color="onAction" size={16} />}
+    </View>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+  role?: ToggleProps['role'];
+}
+
+export const Checkbox = ({
+  label,
+  detail,
+  value,
+  onChange,
+  disabled,
+  role = 'checkbox',
+}: CheckboxProps): ReactElement => (
+  <Toggle
+    role={role}
+    label={detail ? `${label}, ${detail}` : label}
+    checked={value}
+    disabled={disabled}
+    onPress={() => onChange(!value)}
+    style={{ gap: space(3), paddingVertical: space(1) }}
+  >
+    <Mark checked={value} round={role === 'radio'} />
+    <Stack gap={0} grow>
+      <Text>{label}</Text>
+      {detail ? <Caption>{detail}</Caption> : null}
+    </Stack>
+  </Toggle>
+);
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  detail?: string;
+  icon?: IconName;
+  color?: Color;
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  error?: string;
+  /** For a switch between views, whose label only screen readers need. */
+  bare?: boolean;
+}
+
+export const RadioList = <Value,>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: ChoiceProps<Value>): ReactElement => (
+  <Labelled label={label} error={error}>
+    <View role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Checkbox
+          key={String(option.value)}
+          role="radio"
+          label={option.label}
+          detail={option.detail}
+          value={option.value === value}
+          onChange={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  </Labelled>
+);
+
+export function Chip({
+  label,
+  icon,
+  color = 'action',
+  checked,
+  ...rest
+}: Omit<Option<never>, 'value'> & Pick<ToggleProps, 'role' | 'checked' | 'onPress'>): ReactElement {
+  const colors = useColors();
+  return (
+    <Toggle
+      role={rest.role}
+      onPress={rest.onPress}
+      label={label}
+      checked={checked}
+      style={{
+        flexGrow: 1,
+        maxWidth: '100%',
+        justifyContent: 'center',
+        gap: space(1.5),
+        paddingHorizontal: space(3),
+        borderRadius: radius.control,
+        backgroundColor: colors[checked ? color : 'sunken'],
+      }}
+    >
+      {icon && <Icon name={icon} size={16} color={checked ? 'onAction' : color} />}
+      <Text size="small" bold color={checked ? 'onAction' : 'text'}>
+        {label}
+      </Text>
+    </Toggle>
+  );
+}
+
+export function Chips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+  bare,
+}: ChoiceProps<Value>): ReactElement {
+  const chips = (
+    <Row wrap role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          {...option}
+          role="radio"
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+  return bare ? (
+    chips
+  ) : (
+    <Labelled label={label} error={error}>
+      {chips}
+    </Labelled>
+  );
+}
+
+/** Options from a table of labels, in its order. */
+export const optionsOf = <Value extends string>(labels: Record<Value, string>): Option<Value>[] =>
+  (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));

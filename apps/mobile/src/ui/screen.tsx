@@ -1,0 +1,85 @@
+import { router, useFocusEffect, type Href } from 'expo-router';
+import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, ScrollView, View, type RefreshControlProps, type ViewStyle } from 'react-native';
+import { describeDocument } from '@/platform/document';
+import { language, t } from '@/platform/i18n';
+import { IconButton } from './button';
+import { Skeleton } from './feedback';
+import { Row, Stack } from './layout';
+import { Heading } from './text';
+import { READABLE_WIDTH, space, useColors } from './theme';
+
+/** What pulling a screen down does. */
+export const Refresh = createContext<(() => Promise<unknown>) | undefined>(undefined);
+
+export function useRefreshControl(): ReactElement<RefreshControlProps> | undefined {
+  const refresh = use(Refresh);
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = (): void => {
+    setRefreshing(true);
+    void refresh?.().finally(() => setRefreshing(false));
+  };
+  return refresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />;
+}
+
+export const readable: ViewStyle = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
+
+export const goBack = (parent: Href): void => (router.canGoBack() ? router.back() : router.replace(parent));
+
+export interface ScreenProps {
+  title: string;
+  /** Where Back leads when the screen was opened by its address. */
+  parent?: Href;
+  actions?: ReactNode;
+  footer?: ReactNode;
+  loading?: boolean;
+  /** The content scrolls by itself. */
+  fill?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  parent,
+  actions,
+  footer,
+  loading,
+  fill,
+  children,
+}: ScreenProps): ReactElement {
+  const refreshControl = useRefreshControl();
+  useFocusEffect(useCallback(() => describeDocument(title, language.get()), [title]));
+  return (
+    <View role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
+      <Row
+        gap={1}
+        style={[readable, { minHeight: 60, padding: space(2), paddingLeft: space(parent ? 1 : 4) }]}
+      >
+        {parent ? (
+          <IconButton icon="chevronLeft" label={t('Back', '뒤로')} onPress={() => goBack(parent)} />
+        ) : null}
+        <Heading level={1} size={parent ? 'heading' : 'title'} style={{ flex: 1 }}>
+          {title}
+        </Heading>
+        {actions}
+      </Row>
+      {fill && !loading ? (
+        <View style={[readable, { flex: 1 }]}>{children}</View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          refreshControl={refreshControl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[readable, { padding: space(4), paddingTop: space(1), gap: space(3) }]}
+        >
+          {loading ? <Skeleton /> : children}
+        </ScrollView>
+      )}
+      {footer && !loading ? (
+        <Stack gap={2} style={[readable, { paddingHorizontal: space(4), paddingVertical: space(3) }]}>
+          {footer}
+        </Stack>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '@/platform/i18n';
+import { Button, IconButton } from './button';
+import { Notice } from './feedback';
+import { Row, Stack } from './layout';
+import { Heading } from './text';
+import { radius, space, useColors, useIsWide } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Something was typed, so closing asks first. */
+  changed?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({ title, onClose, changed, footer, children }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const [asking, setAsking] = useState(false);
+  const close = (): void => (changed ? setAsking(true) : onClose());
+  const lowerCorner = isWide ? radius.card : 0;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={close}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{
+          flex: 1,
+          alignItems: 'center',
+          justifyContent: isWide ? 'center' : 'flex-end',
+          paddingTop: insets.top + space(4),
+          backgroundColor: colors.scrim,
+        }}
+      >
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={close}
+          style={{ position: 'absolute', inset: 0 }}
+        />
+        <View
+          style={{
+            width: '100%',
+            maxWidth: 560,
+            flexShrink: 1,
+            paddingBottom: insets.bottom,
+            borderRadius: radius.card,
+            borderBottomLeftRadius: lowerCorner,
+            borderBottomRightRadius: lowerCorner,
+            backgroundColor: colors.card,
+          }}
+        >
+          <Row spread style={{ paddingLeft: space(4), padding: space(2) }}>
+            <Heading>{title}</Heading>
+            <IconButton icon="x" label={t('Close', '닫기')} onPress={close} />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ padding: space(4), paddingTop: space(1), gap: space(4) }}
+          >
+            {children}
+          </ScrollView>
+          <Stack gap={2} style={{ padding: space(4), paddingTop: 0 }}>
+            {asking ? (
+              <Notice tone="caution" text={t('Discard what you entered?', '입력한 내용을 버릴까요?')}>
+                <Button label={t('Keep editing', '계속 입력')} onPress={() => setAsking(false)} />
+                <Button kind="plain" label={t('Discard', '버리기')} onPress={onClose} />
+              </Notice>
+            ) : (
+              footer
+            )}
+          </Stack>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

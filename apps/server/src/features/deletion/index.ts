@@ -1,0 +1,91 @@
+import { checkHeldData } from '@campus/contract/accounts';
+import {
+  cancelDeletion,
+  completeDeletion,
+  listDeletions,
+  requestDeletion,
+  retireAddress,
+} from '@campus/contract/deletion';
+import type { Feature } from '../../platform/context.ts';
+import { endpoint } from '../../platform/http/endpoint.ts';
+import { notFound } from '../../platform/http/errors.ts';
+import { asAccount, memberIdOf, readMember } from '../accounts/index.ts';
+import { audited } from '../staff/index.ts';
+import { cancel, followRegister, purge, PURGE_DELAY, request } from './lifecycle.ts';
+import { retireUnproven } from './unproven.ts';
+
+const LISTED = 1000;
+
+export const deletionFeature: Feature = {
+  name: 'deletion',
+  onProcessingWithdrawn: request,
+  afterRestore: followRegister,
+  jobs: [
+    { name: 'purge', schedule: '*/10 * * * *', run: followRegister },
+    { name: 'retire-unproven', schedule: '30 9 * * *', run: retireUnproven },
+  ],
+  endpoints(context) {
+    const { db } = context;
+    return [
+      endpoint(requestDeletion, ({ caller }) => request(context, caller.id).then(() => ({}))),
+      endpoint(cancelDeletion, async ({ caller }) => {
+        await cancel(context, caller.id);
+        return asAccount(await readMember(db.read, caller.id));
+      }),
+      endpoint(checkHeldData, async ({ body }) => {
+        const wipe: string[] = [];
+        for (const { accountId, signInId, signedInAt } of body.held) {
+          const entry = await db.register
+            .selectFrom('deletions')
+            .selectAll()
+            .where('member_id', '=', accountId)
+            .executeTakeFirst();
+          const ended = await db.read
+            .selectFrom('ended_sign_ins')
+            .select('id')
+            .where('id', '=', signInId)
+            .executeTakeFirst();
+          if (ended || (entry && (entry.cancelled_at === null || entry.requested_at >= signedInAt)))
+            wipe.push(accountId);
+        }
+        return { wipe };
+      }),
+      endpoint(listDeletions, async () => {
+        const entries = await db.register
+          .selectFrom('deletions')
+          .selectAll()
+          .where('cancelled_at', 'is', null)
+          .orderBy('requested_at', 'desc')
+          .limit(LISTED)
+          .execute();
+        return {
+          deletions: entries.map(({ member_id, requested_at, purged_at }) => ({
+            id: member_id,
+            requestedAt: requested_at,
+            dueAt: requested_at + PURGE_DELAY,
+            purgedAt: purged_at ?? undefined,
+          })),
+        };
+      }),
+      endpoint(completeDeletion, async ({ params, caller }) => {
+        if (!(await purge(context, params.id))) throw notFound('pending deletion');
+        return audited(context, caller, { action: 'deletion.complete', subject: params.id }, () =>
+          Promise.resolve(),
+        );
+      }),
+      endpoint(retireAddress, async ({ body, caller }) => {
+        const id = await memberIdOf(db.read, body.email);
+        await request(context, id);
+        await db.register.deleteFrom('account_ids').where('member_id', '=', id).execute();
+        return audited(context, caller, { action: 'address.retire', subject: id }, async (tx) => {
+          await tx
+            .updateTable('members')
+            .set({ email: `retired:${id}`, password_hash: null })
+            .where('id', '=', id)
+            .execute();
+          await tx.deleteFrom('sessions').where('member_id', '=', id).execute();
+        });
+      }),
+    ];
+  },
+};

@@ -1,0 +1,8 @@
+import type { MenuChoices } from '@campus/contract/foods';
+import { openTables } from '../../platform/files/open.ts';
+import { answerParent } from '../../platform/files/worker.ts';
+import { readMenu } from './menu.ts';
+
+await answerParent(async ({ path, choices }: { path: string; choices: MenuChoices }) =>
+  readMenu(await openTables(path), choices),
+);

@@ -1,0 +1,23 @@
+import { sql, type Kysely } from 'kysely';
+
+/** What must outlast a restore, and so is kept outside the backups. It holds no health data. */
+export interface RegisterTables {
+  deletions: {
+    member_id: string;
+    requested_at: number;
+    cancelled_at: number | null;
+    purged_at: number | null;
+  };
+  /** Gives an account made after the last backup its old id back, so that its devices can offer their rows again. */
+  account_ids: { address_hash: string; member_id: string };
+}
+
+export type Register = Kysely<RegisterTables>;
+
+export async function createRegisterTables(db: Register, prefix: string): Promise<void> {
+  await sql`create table if not exists ${sql.raw(prefix)}deletions (member_id text primary key, requested_at bigint not null,
+    cancelled_at bigint, purged_at bigint)`.execute(db);
+  await sql`create table if not exists ${sql.raw(prefix)}account_ids (address_hash text primary key, member_id text not null unique)`.execute(
+    db,
+  );
+}

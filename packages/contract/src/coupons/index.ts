@@ -1,0 +1,3 @@
+export * from './member.ts';
+export * from './operator.ts';
+export * from './store.ts';

@@ -1,0 +1,3 @@
+export * from './codes.ts';
+export * from './read.ts';
+export * from './write.ts';
