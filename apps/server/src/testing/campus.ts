@@ -58,7 +58,7 @@ export const testSettings = {
   PUBLIC_URL: 'https://health.example.edu',
   ALLOWED_DOMAINS: 'example.edu',
   CAMPUS_TIME_ZONE: 'Asia/Seoul',
-  SMTP_URL: 'smtp://127.0.0.1:1',
+  SMTP_URL: 'smtp://mail.invalid',
   TRUSTED_PROXIES: '127.0.0.1',
   SECRET_KEY: 'a key for tests, and for nothing else',
 };

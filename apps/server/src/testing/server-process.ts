@@ -1,10 +1,13 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { promisify } from 'node:util';
 import { createApi, type Api } from '@campus/contract';
 import type { Environment } from '../platform/config.ts';
+
+const MAIN = join(import.meta.dirname, '../main.ts');
 
 export async function freePort(): Promise<number> {
   const probe = createServer().listen(0, '127.0.0.1');
@@ -44,7 +47,7 @@ export async function startProcess(args: string[], env: Environment): Promise<Se
 
 /** The real `serve` command, on loopback. */
 export const startServe = (env: Environment, nodeOptions: string[] = []): Promise<ServerProcess> =>
-  startProcess([...nodeOptions, join(import.meta.dirname, '../main.ts'), 'serve'], {
+  startProcess([...nodeOptions, MAIN, 'serve'], {
     ...env,
     HOST: '127.0.0.1',
   });
@@ -53,3 +56,13 @@ export const httpApi = (origin: string, token: string): Api =>
   createApi(({ url, headers, ...request }) =>
     fetch(origin + url, { ...request, headers: { ...headers, authorization: `Bearer ${token}` } }),
   );
+
+/** Runs a command to its end. Rejects, with `code` and `stderr`, if it fails. */
+export const runCommand = (
+  env: Environment,
+  ...args: string[]
+): Promise<{ stdout: string; stderr: string }> =>
+  promisify(execFile)(process.execPath, [MAIN, ...args], {
+    env: { ...process.env, ...env },
+    maxBuffer: 2 ** 26,
+  });

@@ -1,9 +1,17 @@
 import * as z from 'zod';
-import { languageSchema } from '../text/index.ts';
+import { languageSchema, type Localized } from '../text/index.ts';
 
 export const interestGroups = ['weight', 'bloodPressure', 'bloodSugar', 'sleepStress', 'activity'] as const;
 export const interestGroupSchema = z.enum(interestGroups);
 export type InterestGroup = z.infer<typeof interestGroupSchema>;
+
+export const interestNames: Record<InterestGroup, Localized> = {
+  weight: { en: 'Weight', ko: '체중' },
+  bloodPressure: { en: 'Blood pressure', ko: '혈압' },
+  bloodSugar: { en: 'Blood sugar', ko: '혈당' },
+  sleepStress: { en: 'Sleep and stress', ko: '수면과 스트레스' },
+  activity: { en: 'Activity', ko: '신체 활동' },
+};
 
 export const sexSchema = z.enum(['female', 'male', 'unspecified']);
 export type Sex = z.infer<typeof sexSchema>;

@@ -1,10 +1,8 @@
-import type { InterestGroup } from '@campus/domain/accounts';
-import { t } from '@/platform/i18n';
+import { interestGroups, interestNames as names, type InterestGroup } from '@campus/domain/accounts';
+import { said } from '@/platform/i18n';
 
-export const interestNames = (): Record<InterestGroup, string> => ({
-  weight: t('Weight', '체중'),
-  bloodPressure: t('Blood pressure', '혈압'),
-  bloodSugar: t('Blood sugar', '혈당'),
-  sleepStress: t('Sleep and stress', '수면과 스트레스'),
-  activity: t('Activity', '신체 활동'),
-});
+export const interestNames = (): Record<InterestGroup, string> =>
+  Object.fromEntries(interestGroups.map((group) => [group, said(names[group])])) as Record<
+    InterestGroup,
+    string
+  >;

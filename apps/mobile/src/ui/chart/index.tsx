@@ -29,7 +29,7 @@ export function Chart({ cursor: sharedCursor, onCursor, ...model }: Props): Reac
         <Row wrap gap={3}>
           {model.series.map(({ name, color, dashed }, place) => (
             <Row key={place} gap={1} style={{ maxWidth: '100%' }}>
-              <Svg width={20} height={4}>
+              <Svg aria-hidden width={20} height={4}>
                 <Line
                   x1={0}
                   x2={20}

@@ -37,6 +37,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
       directives: {
         'script-src': ["'self'", "'wasm-unsafe-eval'"],
         'style-src': ["'self'", "'unsafe-inline'"],
+        'worker-src': ["'self'", 'blob:'],
         'font-src': ["'self'"],
         'img-src': ["'self'", 'data:', 'blob:'],
         'upgrade-insecure-requests': isHttps ? [] : null,

@@ -1,0 +1,4 @@
+import { Console } from '@/features/shell';
+import { mount } from '@/platform/mount';
+
+mount(<Console />);

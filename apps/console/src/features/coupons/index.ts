@@ -1,0 +1,2 @@
+export const loadCouponsPage = () => import('./coupons-page');
+export const loadStatementsPage = () => import('./statements-page');

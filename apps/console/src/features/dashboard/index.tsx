@@ -1,0 +1,114 @@
+import '@mantine/charts/styles.css';
+import type { RouteReply } from '@campus/contract';
+import { getDashboard, SMALLEST_REPORTED_GROUP } from '@campus/contract/dashboard';
+import { listMissions } from '@campus/contract/missions';
+import { BarChart } from '@mantine/charts';
+import { Paper, SimpleGrid, Text } from '@mantine/core';
+import type { ReactElement } from 'react';
+import { useRoute } from '@/platform/api';
+import { formatNumber, said, t } from '@/platform/i18n';
+import { DataTable, Loaded, Page, Panel } from '@/ui';
+
+type Dashboard = RouteReply<typeof getDashboard>;
+
+const shown = (figure: number | null): string =>
+  figure === null ? t('Hidden', '비공개') : formatNumber(figure);
+
+const plots = {
+  recording: t('Members who logged a record', '기록을 남긴 구성원'),
+  lessons: t('Lessons completed', '완료된 학습'),
+  issued: t('Points issued', '지급한 포인트'),
+  spent: t('Points spent, less refunds', '사용한 포인트(환불 제외)'),
+};
+
+const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): ReactElement => (
+  <>
+    <SimpleGrid cols={{ base: 1, xs: 3 }}>
+      {Object.entries({
+        [t('Members', '구성원')]: members,
+        [t('Active in the last 7 days', '최근 7일 활동')]: activeThisWeek,
+        [t('Points outstanding', '미사용 포인트')]: outstanding,
+      }).map(([label, figure]) => (
+        <Paper key={label} p="md" radius="lg">
+          <Text c="dimmed" size="sm">
+            {label}
+          </Text>
+          <Text fz={32} fw={600}>
+            {shown(figure)}
+          </Text>
+        </Paper>
+      ))}
+    </SimpleGrid>
+    <SimpleGrid cols={{ base: 1, md: 2 }}>
+      {Object.entries(plots).map(([name, label]) => (
+        <Panel key={name} title={label}>
+          <BarChart
+            h={180}
+            data={days}
+            dataKey="day"
+            series={[{ name, label, color: 'var(--action)' }]}
+            tickLine="none"
+            xAxisProps={{ tickFormatter: (day: string) => day.slice(5), minTickGap: 24 }}
+            barChartProps={{ title: label }}
+          />
+        </Panel>
+      ))}
+    </SimpleGrid>
+  </>
+);
+
+export default function DashboardPage(): ReactElement {
+  const dashboard = useRoute(getDashboard);
+  const open =
+    useRoute(listMissions).data?.missions.filter(({ status, paid }) => status === 'published' && !paid) ?? [];
+  const few = SMALLEST_REPORTED_GROUP;
+  return (
+    <Page
+      title={t('Dashboard', '대시보드')}
+      about={t(
+        `The last 30 days. A figure about fewer than ${few} members is hidden.`,
+        `최근 30일이에요. ${few}명 미만에 관한 수치는 표시하지 않아요.`,
+      )}
+    >
+      <Loaded query={dashboard}>
+        {(data) => (
+          <>
+            <Figures {...data} />
+            <DataTable
+              title={t('Open missions', '진행 중이거나 예정된 미션')}
+              rows={open}
+              empty={t('None. Publish one under Missions.', '없어요. 미션에서 게시해 보세요.')}
+              columns={{
+                [t('Mission', '미션')]: ({ mission }) => said(mission.title),
+                [t('Participants', '참여자')]: ({ participants }) =>
+                  participants === undefined ? `< ${few}` : formatNumber(participants),
+                [t('Most points, with these', '현재 참여자 기준 최대 포인트')]: ({
+                  mission,
+                  participants = few - 1,
+                }) => formatNumber(mission.maxPoints * participants),
+                [t('Most points, if all join', '전원 참여 시 최대 포인트')]: ({ mission }) =>
+                  formatNumber(mission.maxPoints * (data.members ?? few - 1)),
+              }}
+            />
+            <details>
+              <summary>{t('The plots as a table', '그래프를 표로 보기')}</summary>
+              <DataTable
+                rows={data.days}
+                empty=""
+                columns={{
+                  [t('Day', '날짜')]: ({ day }) => day,
+                  ...Object.fromEntries(
+                    Object.entries(plots).map(([name, label]) => [
+                      label,
+                      (day: Dashboard['days'][number]) => shown(day[name as keyof typeof plots]),
+                    ]),
+                  ),
+                }}
+              />
+            </details>
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,86 @@
+import { emptyReply } from '@campus/contract';
+import { completeDeletion, listDeletions, retireAddress } from '@campus/contract/deletion';
+import { Button, Text, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { api, useRoute } from '@/platform/api';
+import { formatMoment, t } from '@/platform/i18n';
+import { DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
+
+export default function DeletionsPage(): ReactElement {
+  const [completing, setCompleting] = useState<string>();
+  const [retiring, setRetiring] = useState(false);
+  const [complete, retire] = [t('Complete now', '지금 삭제'), t('Retire an address', '주소 폐기')];
+  return (
+    <Page
+      title={t('Deletions', '삭제 요청')}
+      about={t(
+        'Each request completes by itself when it is due. Until then the member can cancel it.',
+        '요청은 기한이 되면 자동으로 처리돼요. 그 전에는 구성원이 취소할 수 있어요.',
+      )}
+      actions={
+        <Button variant="default" onClick={() => setRetiring(true)}>
+          {retire}
+        </Button>
+      }
+    >
+      <Loaded query={useRoute(listDeletions)}>
+        {({ deletions }) => (
+          <DataTable
+            rows={deletions}
+            empty={t('Nobody has asked for deletion.', '삭제 요청이 없어요.')}
+            columns={{
+              [t('Account', '계정')]: (row) => row.id,
+              [t('Requested', '요청')]: (row) => formatMoment(row.requestedAt),
+              [t('Due', '기한')]: (row) => formatMoment(row.dueAt),
+              [t('Done', '완료')]: (row) => (row.purgedAt ? formatMoment(row.purgedAt) : '–'),
+            }}
+            actions={({ id, purgedAt }) =>
+              !purgedAt && <RowButton label={complete} onClick={() => setCompleting(id)} />
+            }
+          />
+        )}
+      </Loaded>
+      {completing && (
+        <Editor
+          title={complete}
+          label={t('Delete for good', '영구 삭제')}
+          initial={{}}
+          schema={emptyReply}
+          save={() => api(completeDeletion, { params: { id: completing } })}
+          onClose={() => setCompleting(undefined)}
+        >
+          {() => (
+            <Text>
+              {t(
+                'All of this member’s data is removed at once. This cannot be undone.',
+                '이 구성원의 모든 데이터가 바로 삭제되며 되돌릴 수 없어요.',
+              )}
+            </Text>
+          )}
+        </Editor>
+      )}
+      {retiring && (
+        <Editor
+          title={retire}
+          label={t('Retire it', '폐기')}
+          initial={{ email: '' }}
+          schema={retireAddress.body}
+          save={(body) => api(retireAddress, { body })}
+          onClose={() => setRetiring(false)}
+        >
+          {(form) => (
+            <TextInput
+              type="email"
+              label={t('Address', '주소')}
+              description={t(
+                'For admins. Its account is signed out and deleted, and the address’s next holder starts afresh.',
+                '관리자 전용이에요. 기존 계정은 로그아웃 후 삭제되고, 다음 사용자는 새로 시작해요.',
+              )}
+              {...form.getInputProps('email')}
+            />
+          )}
+        </Editor>
+      )}
+    </Page>
+  );
+}

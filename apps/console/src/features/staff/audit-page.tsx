@@ -1,0 +1,51 @@
+import { listAudit } from '@campus/contract/staff';
+import { Button } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { useRoute } from '@/platform/api';
+import { formatMoment, t } from '@/platform/i18n';
+import { DataTable, Loaded, Page } from '@/ui';
+
+export default function AuditPage(): ReactElement {
+  const [before, setBefore] = useState<string>();
+  const query = useRoute(listAudit, { query: { before } });
+  const actions = (
+    <>
+      <Button variant="default" disabled={!before} onClick={() => setBefore(undefined)}>
+        {t('Newest', '최신')}
+      </Button>
+      <Button
+        variant="default"
+        disabled={query.data?.entries.length !== 200}
+        onClick={() => setBefore(query.data?.entries.at(-1)?.id)}
+      >
+        {t('Older', '이전')}
+      </Button>
+    </>
+  );
+  return (
+    <Page
+      title={t('Audit log', '감사 기록')}
+      about={t(
+        'Every staff action. Nobody can change or remove an entry.',
+        '담당자의 모든 작업이에요. 누구도 고치거나 지울 수 없어요.',
+      )}
+      actions={actions}
+    >
+      <Loaded query={query}>
+        {({ entries }) => (
+          <DataTable
+            rows={entries}
+            empty={t('No entries.', '기록이 없어요.')}
+            columns={{
+              [t('When', '시각')]: (entry) => formatMoment(entry.at),
+              [t('Who', '담당자')]: (entry) => entry.staff || t('Command line', '명령줄'),
+              [t('What', '작업')]: (entry) => entry.action,
+              [t('Subject', '대상')]: (entry) => entry.subject,
+              [t('Detail', '내용')]: (entry) => entry.detail,
+            }}
+          />
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { passSecondFactor } from '@campus/contract/staff';
+import { spacedCode } from '@campus/domain/codes';
+import { Button, Code, Text, TextInput } from '@mantine/core';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { api, queries } from '@/platform/api';
+import { t } from '@/platform/i18n';
+import { Failure } from '@/ui';
+import { QrCode } from '@/ui/qr-code';
+import { Gate, SignOutButton } from './sign-in';
+
+interface Props {
+  verified: boolean;
+  enrolment?: { secret: string; uri: string };
+  children: ReactElement;
+}
+
+export function SecondFactor({ verified, enrolment, children }: Props): ReactNode {
+  const [code, setCode] = useState('');
+  const passing = useMutation({
+    mutationFn: () => api(passSecondFactor, { body: { code } }),
+    onSuccess: () => queries.invalidateQueries(),
+  });
+  const recoveryCodes = passing.data?.recoveryCodes;
+  if (recoveryCodes) {
+    return (
+      <Gate title={t('Recovery codes', '복구 코드')} onSubmit={passing.reset}>
+        <Text>
+          {t(
+            'Keep these somewhere safe. Each works once in place of your authenticator, and they are not shown again.',
+            '안전한 곳에 보관하세요. 인증 앱 대신 한 번씩 쓸 수 있고, 다시 볼 수 없어요.',
+          )}
+        </Text>
+        <Code block fz="md">
+          {recoveryCodes.map(spacedCode).join('\n')}
+        </Code>
+        <Button type="submit">{t('I have saved them', '저장했어요')}</Button>
+      </Gate>
+    );
+  }
+  if (verified && !passing.isPending) return children;
+  return (
+    <Gate title={t('Second factor', '2단계 인증')} onSubmit={passing.mutate}>
+      {enrolment && (
+        <>
+          <Text>
+            {t(
+              'Scan this with an authenticator app, or type the key into it.',
+              '인증 앱으로 스캔하거나 키를 직접 입력하세요.',
+            )}
+          </Text>
+          <QrCode text={enrolment.uri} />
+          <Code data-testid="factor-key">{enrolment.secret}</Code>
+        </>
+      )}
+      <TextInput
+        size="md"
+        autoFocus
+        autoComplete="one-time-code"
+        label={t('Authenticator or recovery code', '인증 앱 코드 또는 복구 코드')}
+        value={code}
+        onChange={(event) => setCode(event.target.value)}
+      />
+      <Failure error={passing.error} />
+      <Button size="md" type="submit" loading={passing.isPending}>
+        {t('Continue', '계속')}
+      </Button>
+      <SignOutButton page="console" />
+    </Gate>
+  );
+}

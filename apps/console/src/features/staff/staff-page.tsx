@@ -1,0 +1,99 @@
+import type { RouteRequest } from '@campus/contract';
+import { listCatalogue } from '@campus/contract/coupons';
+import { listStaff, saveStaff } from '@campus/contract/staff';
+import { Button, Checkbox, TextInput } from '@mantine/core';
+import { useState, type ReactElement } from 'react';
+import { api, useRoute } from '@/platform/api';
+import { t } from '@/platform/i18n';
+import { Choice, DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
+
+const roles = {
+  operator: t('Operator', '운영자'),
+  clerk: t('Clerk', '매장 직원'),
+  admin: t('Admin', '관리자'),
+};
+
+export default function StaffPage(): ReactElement {
+  const stores = Object.fromEntries(
+    useRoute(listCatalogue).data?.stores.map(({ id, name }) => [id, name]) ?? [],
+  );
+  const [editing, setEditing] = useState<RouteRequest<typeof saveStaff>['body']>();
+  const [firstStore] = Object.keys(stores);
+  const add = t('Add staff', '담당자 추가');
+  return (
+    <Page
+      title={t('Staff', '담당자')}
+      about={t(
+        'Operators and admins sign in at /console, clerks at /store. No role can read a member’s health data.',
+        '운영자와 관리자는 /console, 매장 직원은 /store에서 로그인해요. 어떤 역할도 구성원의 건강 정보를 볼 수 없어요.',
+      )}
+      actions={
+        <Button
+          onClick={() => setEditing({ email: '', role: 'operator', storeId: firstStore, disabled: false })}
+        >
+          {add}
+        </Button>
+      }
+    >
+      <Loaded query={useRoute(listStaff)}>
+        {({ staff }) => (
+          <DataTable
+            rows={staff}
+            empty=""
+            columns={{
+              [t('Address', '주소')]: (one) => one.email,
+              [t('Role', '역할')]: (one) =>
+                [roles[one.role], stores[one.storeId ?? '']].filter(Boolean).join(', '),
+              [t('State', '상태')]: (one) =>
+                one.disabled
+                  ? t('Disabled', '비활성')
+                  : one.hasSecondFactor || one.role === 'clerk'
+                    ? t('Active', '활성')
+                    : t('Has not enrolled yet', '2단계 인증 등록 전'),
+            }}
+            actions={(one) => (
+              <RowButton onClick={() => setEditing({ ...one, storeId: one.storeId ?? firstStore })} />
+            )}
+          />
+        )}
+      </Loaded>
+      {editing && (
+        <Editor
+          title={editing.email || add}
+          initial={editing}
+          schema={saveStaff.body}
+          save={(body) => api(saveStaff, { body })}
+          onClose={() => setEditing(undefined)}
+        >
+          {(form) => (
+            <>
+              {!editing.email && (
+                <TextInput
+                  type="email"
+                  label={t('E-mail address', '이메일 주소')}
+                  {...form.getInputProps('email')}
+                />
+              )}
+              <Choice label={t('Role', '역할')} options={roles} {...form.getInputProps('role')} />
+              {form.values.role === 'clerk' && (
+                <Choice label={t('Store', '매장')} options={stores} {...form.getInputProps('storeId')} />
+              )}
+              {editing.email && (
+                <Checkbox
+                  label={t('Disabled', '비활성')}
+                  {...form.getInputProps('disabled', { type: 'checkbox' })}
+                />
+              )}
+              {editing.email && (
+                <Checkbox
+                  label={t('Reset the second factor', '2단계 인증 초기화')}
+                  {...form.getInputProps('resetSecondFactor', { type: 'checkbox' })}
+                />
+              )}
+            </>
+          )}
+        </Editor>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,109 @@
+import {
+  ApiError,
+  CLIENT_HEADER,
+  createApi,
+  errorCode,
+  readReply,
+  routeUrl,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+} from '@campus/contract';
+import { notifications } from '@mantine/notifications';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { t } from './i18n';
+
+const TIME_LIMIT = 30_000;
+
+export const api = createApi(({ url, ...request }) =>
+  fetch(url, { ...request, signal: AbortSignal.timeout(TIME_LIMIT) }),
+);
+
+export async function upload<R extends Route>(
+  route: R,
+  file: File,
+  query?: Record<string, string | undefined>,
+): Promise<RouteReply<R>> {
+  const response = await fetch(routeUrl(route, { query }), {
+    method: route.method,
+    headers: { [CLIENT_HEADER]: '1', 'content-type': route.consumes ?? '' },
+    body: file,
+  });
+  return readReply(route, response.status, await response.text());
+}
+
+/** A sign-in that has ended shows the sign-in form again. */
+function onError(error: Error): void {
+  if (errorCode(error) === 'signed_out')
+    void queries.invalidateQueries({
+      predicate: ({ meta, state }) => meta?.isSignIn === true && state.status === 'success',
+    });
+}
+
+export const queries: QueryClient = new QueryClient({
+  queryCache: new QueryCache({ onError }),
+  mutationCache: new MutationCache({ onError }),
+  defaultOptions: { queries: { retry: false, networkMode: 'always' }, mutations: { networkMode: 'always' } },
+});
+
+export const useRoute = <R extends Route>(
+  route: R,
+  ...input: keyof RouteInput<R> extends never ? [] : [RouteInput<R>]
+): UseQueryResult<RouteReply<R>> =>
+  useQuery({ queryKey: [route.path, input], queryFn: () => api(route, ...input) });
+
+/** After a change, everything on the page is read again. */
+export const useChange = <Input = void, Result = unknown>(
+  change: (input: Input) => Promise<Result>,
+  done?: string,
+): UseMutationResult<Result, Error, Input> =>
+  useMutation({
+    mutationFn: change,
+    async onSuccess() {
+      await queries.invalidateQueries();
+      if (done) notifications.show({ message: done, withCloseButton: false });
+    },
+  });
+
+export const newId = (): string => crypto.randomUUID();
+
+const KOREAN: Record<string, string> = {
+  wrong_code: '코드가 틀렸거나 만료됐어요.',
+  link_expired: '이미 사용했거나 만료된 링크예요.',
+  invalid_address: '이메일 주소가 아니에요.',
+  too_many_attempts: '시도 횟수가 너무 많아요. 잠시 후 다시 시도해 주세요.',
+  forbidden: '권한이 없어요.',
+  signed_out: '다시 로그인해 주세요.',
+  own_account: '본인 계정은 직접 바꿀 수 없어요.',
+  no_such_member: '그 주소의 구성원이 없어요.',
+  not_enough_points: '포인트가 부족해요.',
+  store_needed: '매장 직원에게는 매장을 지정해야 해요.',
+  out_of_stock: '재고가 그만큼 없어요.',
+  not_found: '찾을 수 없어요.',
+  mission_locked: '참여자가 생긴 뒤에는 기간, 목표, 단위, 포인트를 바꿀 수 없어요.',
+  mission_running: '참여자가 있어서 포인트 지급이 끝날 때까지 게시 상태여야 해요.',
+  mission_ended: '종료일이 지났어요. 게시하려면 날짜를 바꿔 주세요.',
+  not_an_image: 'PNG, JPEG, WebP 이미지만 올릴 수 있어요.',
+  too_large: '파일이 너무 커요.',
+  too_many: '행이 너무 많아요.',
+  cut_short: '파일이 끊겼거나 손상됐어요.',
+  not_recognised: '제목 행을 찾지 못했어요.',
+  empty_file: '빈 파일이에요.',
+};
+
+export function errorText(error: Error): string {
+  if (!(error instanceof ApiError) || error.status === 0)
+    return t(
+      'The server could not be reached. It is safe to try again.',
+      '서버에 연결할 수 없어요. 다시 시도해도 괜찮아요.',
+    );
+  return t(error.message, KOREAN[error.code] ?? `처리하지 못했어요. (${error.message})`);
+}

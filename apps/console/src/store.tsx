@@ -1,0 +1,4 @@
+import { StorePage } from '@/features/store';
+import { mount } from '@/platform/mount';
+
+mount(<StorePage />);

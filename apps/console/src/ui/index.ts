@@ -1,0 +1,4 @@
+export * from './data-table';
+export * from './editor';
+export * from './fields';
+export * from './page';

@@ -1,0 +1,66 @@
+import { Alert, Button, Group, Paper, Skeleton, Stack, Text, Title } from '@mantine/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { errorText } from '@/platform/api';
+import { switchLanguage, t } from '@/platform/i18n';
+
+export function Page({
+  title,
+  about,
+  actions,
+  children,
+}: {
+  title: string;
+  about?: string;
+  actions?: ReactNode;
+  children: ReactNode;
+}): ReactElement {
+  useEffect(() => void (document.title = `${title} · Campus Health`), [title]);
+  return (
+    <Stack maw={1100} mx="auto">
+      <Group justify="space-between">
+        <Title>{title}</Title>
+        <Group>{actions}</Group>
+      </Group>
+      {about && <Text c="dimmed">{about}</Text>}
+      {children}
+    </Stack>
+  );
+}
+
+export const Panel = ({ title, children }: { title?: string; children: ReactNode }): ReactElement => (
+  <Paper p="md" radius="lg" miw={0}>
+    <Stack>
+      {title && <Title order={2}>{title}</Title>}
+      {children}
+    </Stack>
+  </Paper>
+);
+
+export const Failure = ({ error }: { error: Error | null }): ReactElement | null =>
+  error && <Alert color="red">{errorText(error)}</Alert>;
+
+/** The outline while a query loads, its failure with a way to try again, or what it gave. */
+export function Loaded<Data>({
+  query,
+  children,
+}: {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}): ReactNode {
+  if (query.data !== undefined) return children(query.data);
+  if (!query.error)
+    return <Skeleton h={240} radius="lg" role="progressbar" aria-label={t('Loading', '불러오는 중')} />;
+  return (
+    <Panel>
+      <Failure error={query.error} />
+      <Button onClick={() => void query.refetch()}>{t('Try again', '다시 시도')}</Button>
+    </Panel>
+  );
+}
+
+export const LanguageSwitch = (): ReactElement => (
+  <Button variant="subtle" onClick={switchLanguage}>
+    {t('한국어', 'English')}
+  </Button>
+);
