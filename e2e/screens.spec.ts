@@ -36,7 +36,7 @@ async function answerAll(page: Page): Promise<void> {
       .nth(index % 3)
       .click();
   await tap(/See my report|리포트 보기/)(page);
-  await page.waitForURL('**/report');
+  await page.getByRole('button', { name: /Get recommendations|추천 받기/ }).waitFor();
 }
 
 async function getRecommendations(page: Page): Promise<void> {

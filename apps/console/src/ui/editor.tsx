@@ -54,49 +54,50 @@ export function Editor<Values extends Record<string, unknown>, Saved>({
     if (!form.isDirty() || confirm(t('Discard your changes?', '변경 내용을 버릴까요?'))) onClose();
   };
   return (
-    <Modal
-      opened
-      title={
-        <Text span fz="xl" fw={600}>
-          {title}
-        </Text>
-      }
-      size={preview ? 1100 : 'lg'}
-      onClose={close}
-      closeButtonProps={{ 'aria-label': t('Close', '닫기') }}
-    >
-      <form
-        noValidate
-        onSubmit={form.onSubmit((values) => saving.mutate(schema.parse(values), { onSuccess: onClose }))}
-      >
-        <SimpleGrid cols={{ base: 1, md: preview ? 2 : 1 }} spacing="xl">
-          <Stack>
-            {children(form)}
-            <Failure error={saving.error} />
-            {Object.keys(form.errors).length > 0 && (
-              <Text role="alert" c="var(--mantine-color-error)">
-                {t('Some fields need attention.', '확인이 필요한 항목이 있어요.')}
-              </Text>
-            )}
-            <Group justify="flex-end">
-              <Button variant="default" onClick={close}>
-                {t('Cancel', '취소')}
-              </Button>
-              <Button type="submit" loading={saving.isPending}>
-                {label}
-              </Button>
-            </Group>
-          </Stack>
-          {preview && (
-            <Paper bg="var(--ground)" p="md" radius="lg">
-              <Text c="dimmed" size="sm" mb="sm">
-                {t('What members see', '구성원에게 보이는 모습')}
-              </Text>
-              {preview(form.values)}
-            </Paper>
-          )}
-        </SimpleGrid>
-      </form>
-    </Modal>
+    <Modal.Root opened size={preview ? 1100 : 'lg'} onClose={close}>
+      <Modal.Overlay />
+      <Modal.Content>
+        <Modal.Header role="none">
+          <Modal.Title fz="xl" fw={600}>
+            {title}
+          </Modal.Title>
+          <Modal.CloseButton aria-label={t('Close', '닫기')} />
+        </Modal.Header>
+        <Modal.Body>
+          <form
+            noValidate
+            onSubmit={form.onSubmit((values) => saving.mutate(schema.parse(values), { onSuccess: onClose }))}
+          >
+            <SimpleGrid cols={{ base: 1, md: preview ? 2 : 1 }} spacing="xl">
+              <Stack>
+                {children(form)}
+                <Failure error={saving.error} />
+                {Object.keys(form.errors).length > 0 && (
+                  <Text role="alert" c="var(--mantine-color-error)">
+                    {t('Some fields need attention.', '확인이 필요한 항목이 있어요.')}
+                  </Text>
+                )}
+                <Group justify="flex-end">
+                  <Button variant="default" onClick={close}>
+                    {t('Cancel', '취소')}
+                  </Button>
+                  <Button type="submit" loading={saving.isPending}>
+                    {label}
+                  </Button>
+                </Group>
+              </Stack>
+              {preview && (
+                <Paper bg="var(--ground)" p="md" radius="lg">
+                  <Text c="dimmed" size="sm" mb="sm">
+                    {t('What members see', '구성원에게 보이는 모습')}
+                  </Text>
+                  {preview(form.values)}
+                </Paper>
+              )}
+            </SimpleGrid>
+          </form>
+        </Modal.Body>
+      </Modal.Content>
+    </Modal.Root>
   );
 }

@@ -149,10 +149,12 @@ export function Chip({
       checked={checked}
       style={{
         flexGrow: 1,
+        // Chips with icons come in sixes, and make an even grid.
+        ...(icon && { minWidth: '30%', paddingVertical: space(1), flexDirection: 'column' }),
         maxWidth: '100%',
         justifyContent: 'center',
-        gap: space(1.5),
-        paddingHorizontal: space(3),
+        gap: 2,
+        paddingHorizontal: space(icon ? 1 : 3),
         borderRadius: radius.control,
         backgroundColor: colors[checked ? color : 'sunken'],
       }}

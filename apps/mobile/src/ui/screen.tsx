@@ -53,7 +53,15 @@ export function Screen({
     <View role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
       <Row
         gap={1}
-        style={[readable, { minHeight: 60, padding: space(2), paddingLeft: space(parent ? 1 : 4) }]}
+        style={[
+          readable,
+          {
+            minHeight: 60,
+            paddingVertical: space(2),
+            paddingRight: space(2),
+            paddingLeft: space(parent ? 1 : 4),
+          },
+        ]}
       >
         {parent ? (
           <IconButton icon="chevronLeft" label={t('Back', '뒤로')} onPress={() => goBack(parent)} />

@@ -61,7 +61,7 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
             backgroundColor: colors.card,
           }}
         >
-          <Row spread style={{ paddingLeft: space(4), padding: space(2) }}>
+          <Row spread style={{ paddingVertical: space(2), paddingRight: space(2), paddingLeft: space(4) }}>
             <Heading>{title}</Heading>
             <IconButton icon="x" label={t('Close', '닫기')} onPress={close} />
           </Row>

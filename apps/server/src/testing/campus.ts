@@ -1,10 +1,12 @@
-import { createApi, type Api, type Transport } from '@campus/contract';
+import type { Role } from '@campus/contract/staff';
+import { CLIENT_HEADER, createApi, type Api, type Transport } from '@campus/contract';
 import { consentVersions, defaultPreferences, type Profile } from '@campus/domain/accounts';
 import type { Clock } from '@campus/domain/time';
 import type { FastifyInstance } from 'fastify';
 import { openCampus } from '../campus.ts';
 import { createSession, onboard, provenMember } from '../features/accounts/index.ts';
 import { postPoints } from '../features/points/index.ts';
+import { createStaffSession, storeStaff } from '../features/staff/index.ts';
 import { changeMembers } from '../features/sync/index.ts';
 import { readConfig, type Environment } from '../platform/config.ts';
 import type { Context } from '../platform/context.ts';
@@ -51,6 +53,11 @@ export interface TestCampus {
   transport(headers?: Record<string, string>): Transport;
   /** A member who is signed in and onboarded. */
   member(options?: { email?: string; profile?: Partial<Profile> }): Promise<TestMember>;
+  /** Signed in, past the second factor. */
+  staff(
+    role?: Role,
+    storeId?: string,
+  ): Promise<{ id: string; email: string; api: Api; headers: Record<string, string> }>;
   close(): Promise<void>;
 }
 
@@ -74,8 +81,9 @@ export const testProfile: Profile = {
 export async function startTestCampus({
   env = {},
   demo = false,
-}: { env?: Environment; demo?: boolean } = {}): Promise<TestCampus> {
-  const storage = await scratchStorage();
+  postgres,
+}: { env?: Environment; demo?: boolean; postgres?: string } = {}): Promise<TestCampus> {
+  const storage = await scratchStorage(postgres);
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const logs: string[] = [];
@@ -136,6 +144,18 @@ export async function startTestCampus({
     api: createApi(transport()),
     transport,
     member,
+    async staff(role = 'operator', storeId) {
+      const [email, page] = [
+        `${role}${++members}@example.edu`,
+        role === 'clerk' ? 'store' : 'console',
+      ] as const;
+      const id = await storeStaff(context, null, { email, role, storeId, disabled: false });
+      const headers = {
+        cookie: `__Host-campus_${page}=${await createStaffSession(context, id, page, true)}`,
+        [CLIENT_HEADER]: '1',
+      };
+      return { id, email, headers, api: createApi(transport(headers)) };
+    },
     async close() {
       await app.close();
       await context.db.close();

@@ -8,7 +8,7 @@ import { ReminderScheduler } from '@/features/reminders';
 import { DataProvider, useDataSource, useRow } from '@/platform/data';
 import { chooseLanguage, t } from '@/platform/i18n';
 import { resumeSession, useSession, type StartFailure } from '@/platform/session';
-import { Button, EmptyState, Refresh, Screen, useIsWide } from '@/ui';
+import { Button, EmptyState, Refresh, Screen, useColors, useIsWide } from '@/ui';
 import { Banners } from './banners';
 import { Navigation } from './navigation';
 
@@ -42,6 +42,7 @@ const Stopped = ({ text, label }: { text: string; label: string }): ReactElement
 function MemberScreens(): ReactElement {
   const { engine } = useDataSource();
   const isWide = useIsWide();
+  const backgroundColor = useColors().ground;
   const chosen = useRow(preferences, OWN_ROW_ID);
   const basics = [chosen, useRow(profile, OWN_ROW_ID), useRow(campusSettings, CAMPUS_SETTINGS_ID)];
   useEffect(() => {
@@ -54,7 +55,7 @@ function MemberScreens(): ReactElement {
         {isWide && <Navigation rail />}
         <View style={{ flex: 1 }}>
           <Banners />
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
         </View>
       </View>
       <ReminderScheduler />

@@ -37,7 +37,7 @@ export function Navigation({ rail }: { rail?: boolean }): ReactElement {
     <View
       role="navigation"
       style={[
-        { borderColor: colors.line },
+        { borderColor: colors.line, backgroundColor: colors.card },
         rail
           ? { width: 220, padding: space(3), gap: space(1), borderRightWidth: 1 }
           : { flexDirection: 'row', borderTopWidth: 1 },

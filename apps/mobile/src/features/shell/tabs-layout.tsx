@@ -1,14 +1,15 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { useIsWide } from '@/ui';
+import { useColors, useIsWide } from '@/ui';
 import { Navigation } from './navigation';
 
 export default function TabsLayout(): ReactElement {
   const isWide = useIsWide();
+  const backgroundColor = useColors().ground;
   return (
     <Tabs
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, sceneStyle: { backgroundColor } }}
       tabBar={() => !isWide && <Navigation />}
     >
       {['index', 'health', 'records', 'campus', 'simulator'].map((name) => (

@@ -50,11 +50,11 @@ export function holdFiles(release?: () => Promise<void>): Promise<void> {
 }
 
 /** The browser frees the last holder's lock a moment before its files. */
-export async function whenFilesAreFree<Result>(use: () => Promise<Result>): Promise<Result> {
+export async function whenFilesAreFree<Result>(work: () => Promise<Result>): Promise<Result> {
   const deadline = Date.now() + PATIENCE;
   for (;;) {
     try {
-      return await use();
+      return await work();
     } catch (error) {
       if (Date.now() > deadline) throw error;
       await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE));

@@ -42,7 +42,7 @@ export async function readFile(path: string, options: ReadOptions, now: Instant)
       return findings.skip(document.name, 'not_kept');
     const text = await textOf(document);
     if (!/^\s*(\{|\[\s*[[{\]])/.test(text))
-      return /[\0-\x08]/.test(text.slice(0, 1000))
+      return text.slice(0, 1000).includes('\0')
         ? undefined
         : takeTable(csvTable(text), document.name, among.length > 5);
     if (isAlone || /"resourceType"/.test(text.slice(0, 1000)))
