@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 interface Waiting<Input, Output> {
   input: Input;
   resolve(output: Output): void;
@@ -8,6 +10,8 @@ export interface BatchOptions<Input> {
   /** A batch closes once its inputs weigh this much. */
   maxWeight: number;
   weight?(input: Input): number;
+  /** For how many turns of the event loop to wait, as long as each brings more calls. */
+  gatherTurns?: number;
 }
 
 /**
@@ -16,7 +20,7 @@ export interface BatchOptions<Input> {
  */
 export function batched<Input, Output>(
   handle: (inputs: Input[]) => Promise<Output[]>,
-  { maxWeight, weight = () => 1 }: BatchOptions<Input>,
+  { maxWeight, weight = () => 1, gatherTurns = 0 }: BatchOptions<Input>,
 ): (input: Input) => Promise<Output> {
   const waiting: Waiting<Input, Output>[] = [];
   let draining = false;
@@ -31,10 +35,16 @@ export function batched<Input, Output>(
   }
 
   async function drain(): Promise<void> {
+    // Requests that are already on their way join this run rather than wait for the next.
+    for (let turn = 0, seen = 0; turn < gatherTurns && waiting.length > seen; turn++) {
+      seen = waiting.length;
+      await setImmediate();
+      await setImmediate();
+    }
     let total = 0;
     const overflow = waiting.findIndex(({ input }) => (total += weight(input)) > maxWeight);
     await settle(waiting.splice(0, overflow === -1 ? waiting.length : Math.max(1, overflow)));
-    if (waiting.length > 0) setImmediate(() => void drain());
+    if (waiting.length > 0) void setImmediate().then(drain);
     else draining = false;
   }
 
@@ -43,6 +53,6 @@ export function batched<Input, Output>(
       waiting.push({ input, resolve, reject });
       if (draining) return;
       draining = true;
-      setImmediate(() => void drain());
+      void setImmediate().then(drain);
     });
 }

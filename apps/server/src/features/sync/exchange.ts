@@ -13,6 +13,7 @@ export function syncEndpoint(context: Context): Endpoint {
   const { db, clock } = context;
   const push = batched((pushes: Push[]) => applyPushes(context, pushes), {
     maxWeight: CHANGES_PER_COMMIT,
+    gatherTurns: 8,
     weight: ({ changes }) => changes.length,
   });
 

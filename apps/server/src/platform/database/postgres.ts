@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Engine } from './engine.ts';
@@ -15,6 +16,14 @@ const OUTAGE_MESSAGE =
 
 const codeOf = (error: unknown): string => String((error as { code?: string }).code);
 
+/** A statement over `given` has the same text for any rows, so naming it spares the server from parsing it each time. */
+function prepareSetStatements(client: pg.PoolClient): void {
+  const query = client.query.bind(client) as (config: pg.QueryConfig) => Promise<unknown>;
+  const named = (text: string, values: unknown[]): Promise<unknown> =>
+    query({ text, values, ...(text.includes(' unnest(') && { name: hash('sha1', text) }) });
+  Object.assign(client, { query: named });
+}
+
 export function openPostgres(connectionString: string): Engine {
   const types = new pg.TypeOverrides();
   // Instants, counts and sums all fit a double exactly.
@@ -23,7 +32,7 @@ export function openPostgres(connectionString: string): Engine {
   const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 20_000 });
   // A broken connection fails its own query, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+  pool.on('connect', (client) => prepareSetStatements(client.on('error', () => undefined)));
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
 
   return {

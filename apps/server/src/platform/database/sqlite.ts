@@ -43,7 +43,8 @@ export function openSqlite(file: string): Engine {
   // secure_delete overwrites what is deleted, so that a purged member is gone from the file's bytes too.
   const writer = connect(
     file,
-    'pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -32000',
+    `pragma journal_mode = wal; pragma synchronous = full; pragma secure_delete = on; pragma cache_size = -32000;
+     pragma temp_store = memory; pragma wal_autocheckpoint = 8000; pragma journal_size_limit = 64000000`,
   );
   const read = connect(file, 'pragma query_only = on; pragma cache_size = -16000');
   const register = connect<RegisterTables>(

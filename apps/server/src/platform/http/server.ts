@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Context } from '../context.ts';
 import { errorHandler } from './errors.ts';
 import { addPages } from './pages.ts';
@@ -24,6 +24,9 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     trustProxy: TRUSTED_PROXIES ?? false,
     routerOptions: { maxParamLength: 200 },
     frameworkErrors: handleError,
+    // Every body is rebuilt by its schema, which copies no such key.
+    onProtoPoisoning: 'ignore',
+    onConstructorPoisoning: 'ignore',
     ...(TLS_CERT && TLS_KEY && { https: { cert: readFileSync(TLS_CERT), key: readFileSync(TLS_KEY) } }),
   };
   const app = Fastify(options);
@@ -31,7 +34,8 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
 
-  await app.register(helmet, {
+  // Set up once: Fastify's plugin for it parses the policy again on every request.
+  const secure = helmet({
     strictTransportSecurity: isHttps,
     contentSecurityPolicy: {
       directives: {
@@ -44,6 +48,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
   await app.register(cookie);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(swagger, {
