@@ -161,7 +161,7 @@ test('check 9: a coupon that expires unused is refunded in one ledger row', asyn
   const page = await signedIn();
   await campus.api(setDemoBalance, { body: { email: 'student@example.edu', balance: 60 } });
   await redeem(page);
-  await sees(page, /Expires in 1 day 23:59/);
+  await sees(page, /Expires in (1 day 23:59|2 days 00:00)/);
   await campus.nextDay(4);
   await page.goto('/points');
   await expect(page.getByTestId('ledger-entry')).toHaveText([

@@ -3,20 +3,19 @@ import { existsSync, globSync, readFileSync, rmSync, statSync, writeFileSync } f
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants, gzip } from 'node:zlib';
+import { brotliCompress, gzip } from 'node:zlib';
 import { root, run } from './shell.ts';
 
 const SHARED = ['package-lock.json', 'scripts/build.ts', 'packages/*/src/**'];
 
 /** The server sends these in place of the files, to browsers that take them. */
 async function precompress(folder: string): Promise<void> {
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
   await Promise.all(
     globSync('**/*.{js,css,html,wasm}', { cwd: folder })
       .filter((name) => statSync(join(folder, name)).isFile())
       .map(async (name) => {
         const bytes = await readFile(join(folder, name));
-        await writeFile(join(folder, `${name}.br`), await promisify(brotliCompress)(bytes, { params }));
+        await writeFile(join(folder, `${name}.br`), await promisify(brotliCompress)(bytes));
         await writeFile(join(folder, `${name}.gz`), await promisify(gzip)(bytes));
       }),
   );

@@ -13,7 +13,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*/)?(@?react-native|@?expo|@legendapp|kysely|lucide|marked|uqr|standard-navigation))',
+    '/node_modules/(?!(.*/)?(@?react-native|@?expo|@legendapp|lucide|marked|uqr|standard-navigation))',
   ],
 });
 

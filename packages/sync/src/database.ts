@@ -1,34 +1,18 @@
-import { Kysely, sql, type Generated } from 'kysely';
-import { sqliteDialect, type SqliteConnection } from './sqlite-dialect.ts';
-
-interface EditColumns {
-  collection: string;
-  id: string;
-  stamp: number;
-  /** JSON, or null for a deleted row. */
-  data: string | null;
-}
-
-export interface DeviceTables {
-  /** What the member sees: the server's rows with this device's unsent edits on top. */
-  rows: EditColumns & { grouping: string; sort: number };
-  /** Every unanswered edit, in order. Edits are never merged, so a late copy of one is always a known repeat. */
-  queue: EditColumns & { entry: Generated<number> };
-  /** Edits that the server refused. */
-  attention: EditColumns & { entry: number; reason: string };
-  /** Worked out from a range of rows, and forgotten by triggers when one of them changes. */
-  summaries: { collection: string; grouping: string; since: number; until: number; value: string };
-  /** JSON values that stay on this device: sync state, drafts. */
-  local: { key: string; value: string };
-}
-
-export type DeviceDatabase = Kysely<DeviceTables>;
+import { DeviceDatabase, type Query, type SqliteConnection } from './connection.ts';
 
 const forgetSummariesOf = (row: 'old' | 'new'): string =>
   `delete from summaries where collection = ${row}.collection and grouping = ${row}.grouping
      and since <= ${row}.sort and until > ${row}.sort;`;
 
-/** Append only: a device's `user_version` counts the steps that it has run. */
+/**
+ * Append only: a device's `user_version` counts the steps that it has run. `data` is JSON, or null for a deleted row.
+ *
+ * - `rows`: what the member sees, which is the server's rows with this device's unsent edits on top.
+ * - `queue`: every unanswered edit, in order. Edits are never merged, so a late copy of one is a known repeat.
+ * - `attention`: edits that the server refused.
+ * - `summaries`: worked out from a range of rows, and forgotten when one of them changes.
+ * - `local`: JSON values that stay on this device, such as the sync state and drafts.
+ */
 const migrations: string[][] = [
   [
     `create table rows (collection text not null, id text not null, stamp integer not null,
@@ -49,28 +33,24 @@ const migrations: string[][] = [
 ];
 
 export async function openDeviceDatabase(connection: SqliteConnection): Promise<DeviceDatabase> {
-  const db = new Kysely<DeviceTables>({ dialect: sqliteDialect(connection) });
-  const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
-  const pending = migrations.slice(rows[0]?.user_version ?? 0).flat();
+  const db = new DeviceDatabase(connection);
+  const [state] = await db.query<{ user_version: number }>('pragma user_version');
+  const pending = migrations.slice(state?.user_version ?? 0).flat();
   if (pending.length > 0) {
-    await db.transaction().execute(async (tx) => {
-      for (const statement of pending) await sql.raw(statement).execute(tx);
-      await sql.raw(`pragma user_version = ${migrations.length}`).execute(tx);
+    await db.transaction(async (query) => {
+      for (const statement of [...pending, `pragma user_version = ${migrations.length}`])
+        await query(statement);
     });
   }
   return db;
 }
 
-export async function readLocal<Value>(db: DeviceDatabase, key: string): Promise<Value | undefined> {
-  const row = await db.selectFrom('local').select('value').where('key', '=', key).executeTakeFirst();
+export async function readLocal<Value>(query: Query, key: string): Promise<Value | undefined> {
+  const [row] = await query<{ value: string }>('select value from local where key = ?', key);
   return row && (JSON.parse(row.value) as Value);
 }
 
-export async function writeLocal(db: DeviceDatabase, key: string, value: unknown): Promise<void> {
-  if (value === undefined) await db.deleteFrom('local').where('key', '=', key).execute();
-  else
-    await db
-      .replaceInto('local')
-      .values({ key, value: JSON.stringify(value) })
-      .execute();
+export async function writeLocal(query: Query, key: string, value: unknown): Promise<void> {
+  if (value === undefined) await query('delete from local where key = ?', key);
+  else await query('replace into local values (?, ?)', key, JSON.stringify(value));
 }

@@ -1,6 +1,5 @@
-export * from './database.ts';
+export * from './connection.ts';
 export * from './engine.ts';
-export * from './sqlite-dialect.ts';
 export * from './stamps.ts';
 export * from './store.ts';
 export * from './summaries.ts';

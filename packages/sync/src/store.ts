@@ -1,12 +1,18 @@
 import { idSchema, type Collection, type Row } from '@campus/contract';
 import type { Change, Cursor, SyncReply } from '@campus/contract/sync';
 import type { Clock, Instant } from '@campus/domain/time';
-import { openDeviceDatabase, readLocal, writeLocal, type DeviceDatabase } from './database.ts';
-import { applyReply, nextChanges } from './queue.ts';
-import type { SqliteConnection } from './sqlite-dialect.ts';
+import type { DeviceDatabase, SqliteConnection } from './connection.ts';
+import { openDeviceDatabase, readLocal, writeLocal } from './database.ts';
+import { applyReply, nextChanges, REPLACING_ROW } from './queue.ts';
 import { nextStamp } from './stamps.ts';
 
 const STATE_KEY = 'sync';
+const LIVE_ROWS = 'select id, data from rows where collection = ? and data is not null';
+
+interface StoredRow {
+  id: string;
+  data: string | null;
+}
 
 export interface SyncState {
   deviceId: string;
@@ -47,7 +53,7 @@ export interface StoreOptions {
   initial: Pick<SyncState, 'deviceId' | 'clockOffset'>;
 }
 
-const parsed = <Data>({ id, data }: { id: string; data: string | null }): Row<Data> => ({
+const parsed = <Data>({ id, data }: StoredRow): Row<Data> => ({
   id,
   data: JSON.parse(data ?? 'null') as Data,
 });
@@ -67,8 +73,8 @@ export class LocalStore implements Clock {
 
   static async open({ connection, clock, initial }: StoreOptions): Promise<LocalStore> {
     const db = await openDeviceDatabase(connection);
-    let state = await readLocal<SyncState>(db, STATE_KEY);
-    if (!state) await writeLocal(db, STATE_KEY, (state = { ...initial, cursor: null, balance: 0 }));
+    let state = await readLocal<SyncState>(db.query, STATE_KEY);
+    if (!state) await writeLocal(db.query, STATE_KEY, (state = { ...initial, cursor: null, balance: 0 }));
     return new LocalStore(db, clock, state);
   }
 
@@ -82,19 +88,30 @@ export class LocalStore implements Clock {
   }
 
   async get<Data>(collection: Collection<Data>, id: string): Promise<Data | undefined> {
-    const row = await this.live(collection).where('id', '=', id).executeTakeFirst();
+    const [row] = await this.db.query<StoredRow>(`${LIVE_ROWS} and id = ?`, collection.name, id);
     return row && parsed<Data>(row).data;
   }
 
   /** Without a `group`, a collection that has groups is listed whole, which needs a sort of all its rows. */
   async list<Data>(collection: Collection<Data>, query: RowQuery = {}): Promise<Row<Data>[]> {
-    const { group = collection.group ? undefined : '', from, to, order = 'asc', limit } = query;
-    let rows = this.live(collection).orderBy('sort', order).orderBy('id', order);
-    if (group !== undefined) rows = rows.where('grouping', '=', group);
-    if (from !== undefined) rows = rows.where('sort', '>=', from);
-    if (to !== undefined) rows = rows.where('sort', '<', to);
-    if (limit !== undefined) rows = rows.limit(limit);
-    return (await rows.execute()).map(parsed<Data>);
+    const {
+      group = collection.group ? undefined : '',
+      from = Number.MIN_SAFE_INTEGER,
+      to = Number.MAX_SAFE_INTEGER,
+      order = 'asc',
+      limit = -1,
+    } = query;
+    const inGroup = group === undefined ? [] : [group];
+    const rows = await this.db.query<StoredRow>(
+      `${LIVE_ROWS} ${inGroup.length > 0 ? 'and grouping = ?' : ''} and sort >= ? and sort < ?
+       order by sort ${order}, id ${order} limit ?`,
+      collection.name,
+      ...inGroup,
+      from,
+      to,
+      limit,
+    );
+    return rows.map(parsed<Data>);
   }
 
   /** Throws if the data does not fit the collection's schema. */
@@ -108,70 +125,71 @@ export class LocalStore implements Clock {
 
   /** Saves (or, for null, deletes) several rows. They commit together with their queue entries. */
   async write<Data>(collection: Collection<Data, 'device'>, edits: Row<Data | null>[]): Promise<void> {
-    await this.db.transaction().execute(async (tx) => {
-      for (const edit of edits) {
-        const key = { collection: collection.name, id: idSchema.parse(edit.id) };
-        const data = edit.data === null ? null : collection.schema.parse(edit.data);
-        const edited = await tx
-          .selectFrom('rows')
-          .select('stamp')
-          .where((stored) => stored.and(key))
-          .executeTakeFirst();
-        const json = data === null ? null : JSON.stringify(data);
-        const entry = { ...key, stamp: nextStamp(this.now(), edited?.stamp), data: json };
-        const grouping = (data === null ? undefined : collection.group?.(data)) ?? '';
-        const sort = (data === null ? undefined : collection.sort?.(data)) ?? 0;
-        const row = { ...entry, grouping, sort };
-        await tx
-          .insertInto('rows')
-          .values(row)
-          .onConflict((conflict) => conflict.doUpdateSet(row))
-          .execute();
-        await tx.insertInto('queue').values(entry).execute();
+    const rows = edits.map(({ id, data }) => ({
+      id: idSchema.parse(id),
+      data: data === null ? null : collection.schema.parse(data),
+    }));
+    await this.db.transaction(async (query) => {
+      for (const { id, data } of rows) {
+        const [edited] = await query<{ stamp: number }>(
+          'select stamp from rows where collection = ? and id = ?',
+          collection.name,
+          id,
+        );
+        const entry = [
+          collection.name,
+          id,
+          nextStamp(this.now(), edited?.stamp),
+          data === null ? null : JSON.stringify(data),
+        ];
+        const place =
+          data === null ? ['', 0] : [collection.group?.(data) ?? '', collection.sort?.(data) ?? 0];
+        await query(
+          `insert into rows (collection, id, stamp, data, grouping, sort) values (?, ?, ?, ?, ?, ?) ${REPLACING_ROW}`,
+          ...entry,
+          ...place,
+        );
+        await query('insert into queue (collection, id, stamp, data) values (?, ?, ?, ?)', ...entry);
       }
     });
     this.emit({ source: 'edit', collections: new Set([collection.name]) });
   }
 
   async pendingCount(): Promise<number> {
-    const { count } = await this.db
-      .selectFrom('queue')
-      .select(({ fn }) => fn.countAll<number>().as('count'))
-      .executeTakeFirstOrThrow();
-    return count;
+    return (await this.db.query<{ count: number }>('select count(*) as count from queue'))[0]?.count ?? 0;
   }
 
   /** The unanswered edits of a collection, oldest first; `data` is null for a delete. */
   async pending<Data>(collection: Collection<Data>): Promise<Row<Data | null>[]> {
-    const entries = this.db
-      .selectFrom('queue')
-      .select(['id', 'data'])
-      .where('collection', '=', collection.name);
-    return (await entries.orderBy('entry').execute()).map(parsed<Data | null>);
+    const entries = await this.db.query<StoredRow>(
+      'select id, data from queue where collection = ? order by entry',
+      collection.name,
+    );
+    return entries.map(parsed<Data | null>);
   }
 
   async needsAttention(): Promise<RefusedEdit[]> {
-    const refused = await this.db.selectFrom('attention').selectAll().orderBy('entry').execute();
+    const refused = await this.db.query<RefusedEdit & StoredRow>('select * from attention order by entry');
     return refused.map((edit) => ({ ...edit, ...parsed(edit) }));
   }
 
   async dismiss(entry: number): Promise<void> {
-    await this.db.deleteFrom('attention').where('entry', '=', entry).execute();
+    await this.db.query('delete from attention where entry = ?', entry);
     this.emit({ source: 'attention', collections: new Set() });
   }
 
   /** A value that stays on this device, such as a draft. */
   getLocal<Value>(key: string): Promise<Value | undefined> {
-    return readLocal<Value>(this.db, `app:${key}`);
+    return readLocal<Value>(this.db.query, `app:${key}`);
   }
 
   /** Undefined removes the value. */
   setLocal(key: string, value: unknown): Promise<void> {
-    return writeLocal(this.db, `app:${key}`, value);
+    return writeLocal(this.db.query, `app:${key}`, value);
   }
 
   nextChanges(): Promise<Change[]> {
-    return nextChanges(this.db);
+    return nextChanges(this.db.query);
   }
 
   /** Outcomes, rows and cursor commit together, so a crash at any point only repeats a request. */
@@ -183,9 +201,9 @@ export class LocalStore implements Clock {
       clockOffset,
       ...(!reply.more && { syncedAt: reply.serverTime }),
     };
-    await this.db.transaction().execute(async (tx) => {
-      await applyReply(tx, sent, reply);
-      await writeLocal(tx, STATE_KEY, state);
+    await this.db.transaction(async (query) => {
+      await applyReply(query, sent, reply);
+      await writeLocal(query, STATE_KEY, state);
     });
     this.state = state;
     const touched = new Set([...sent, ...reply.rows].map((row) => row.collection));
@@ -194,15 +212,7 @@ export class LocalStore implements Clock {
 
   close(): Promise<void> {
     this.listeners.clear();
-    return this.db.destroy();
-  }
-
-  private live(collection: Collection) {
-    return this.db
-      .selectFrom('rows')
-      .select(['id', 'data'])
-      .where('collection', '=', collection.name)
-      .where('data', 'is not', null);
+    return this.db.close();
   }
 
   private emit(event: StoreEvent): void {

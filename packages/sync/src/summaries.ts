@@ -17,36 +17,37 @@ export function summarize<Data, Summary>(
   spans: readonly Span[],
   summaryOf: (rows: Data[]) => Summary,
 ): Promise<Summary[]> {
-  const key = { collection: collection.name, grouping: group };
   const nameOf = ({ since, until }: Span): string => `${since}/${until}`;
-  return store.db.transaction().execute(async (tx) => {
-    const kept = await tx
-      .selectFrom('summaries')
-      .select(['since', 'until', 'value'])
-      .where((summary) => summary.and(key))
-      .where('since', '>=', spans[0]?.since ?? 0)
-      .execute();
+  return store.db.transaction(async (query) => {
+    const kept = await query<Span & { value: string }>(
+      'select since, until, value from summaries where collection = ? and grouping = ? and since >= ?',
+      collection.name,
+      group,
+      spans[0]?.since ?? 0,
+    );
     const values = new Map(kept.map((summary) => [nameOf(summary), summary.value]));
     const missing = spans.filter((span) => !values.has(nameOf(span)));
     if (missing.length > 0) {
-      const rows = await tx
-        .selectFrom('rows')
-        .select(['sort', 'data'])
-        .where((row) => row.and(key))
-        .where('data', 'is not', null)
-        .where('sort', '>=', missing[0]?.since ?? 0)
-        .where('sort', '<', missing.at(-1)?.until ?? 0)
-        .execute();
-      const made = missing.map(({ since, until }) => {
-        const within = rows.filter(({ sort }) => sort >= since && sort < until);
-        return {
-          ...key,
-          since,
-          until,
-          value: JSON.stringify(summaryOf(within.map(({ data }) => JSON.parse(data ?? 'null') as Data))),
-        };
-      });
-      await tx.insertInto('summaries').values(made).execute();
+      // Each span's rows come as one text, which crosses from the database's thread far quicker than many.
+      const found = await query<Span & { json: string }>(
+        `select span.value ->> 'since' as since, span.value ->> 'until' as until, (
+           select '[' || coalesce(group_concat(data), '') || ']' from rows where collection = ? and grouping = ?
+             and data is not null and sort >= span.value ->> 'since' and sort < span.value ->> 'until'
+         ) as json from json_each(?) as span`,
+        collection.name,
+        group,
+        JSON.stringify(missing),
+      );
+      const made = found.map(({ json, ...span }) => ({
+        ...span,
+        value: JSON.stringify(summaryOf(JSON.parse(json) as Data[])),
+      }));
+      await query(
+        `insert into summaries select ?, ?, value ->> 'since', value ->> 'until', value ->> 'value' from json_each(?)`,
+        collection.name,
+        group,
+        JSON.stringify(made),
+      );
       for (const summary of made) values.set(nameOf(summary), summary.value);
     }
     return spans.map((span) => JSON.parse(values.get(nameOf(span)) ?? 'null') as Summary);

@@ -4,11 +4,13 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
 export function onDemand<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ): (props: Props) => ReactElement | null {
+  let ready: { default: ComponentType<Props> } | undefined;
+  const loadOnce = async () => (ready ??= await load());
   return function OnDemand(props) {
-    const [loaded, setLoaded] = useState<{ default: ComponentType<Props> }>();
+    const [loaded, setLoaded] = useState(ready);
     useEffect(
       () =>
-        void load().then(setLoaded, (error: unknown) =>
+        void loadOnce().then(setLoaded, (error: unknown) =>
           setLoaded(() => {
             throw error;
           }),

@@ -99,11 +99,10 @@ async function simulate(campus: TestCampus, seed: number, without?: Sabotage): P
     accepted = new Map();
     isHealed = true;
     for (const { store } of devices) {
-      for (const row of await store.db
-        .selectFrom('rows')
-        .selectAll()
-        .where('collection', '=', measurements.name)
-        .execute()) {
+      for (const row of await store.db.query(
+        'select id, stamp from rows where collection = ?',
+        measurements.name,
+      )) {
         if (row.stamp <= campus.clock.now()) held.push(row);
       }
     }

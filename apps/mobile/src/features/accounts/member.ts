@@ -16,7 +16,7 @@ import {
   type Profile,
 } from '@campus/domain/accounts';
 import { dayInZone, type Instant, type IsoDate } from '@campus/domain/time';
-import { useApi, useNow, useRow, useSignedIn, useSync } from '@/platform/data';
+import { useApi, useClock, useRow, useSignedIn, useSync } from '@/platform/data';
 
 // The member layout shows its screens only once these rows have loaded, so the hooks have them at first render.
 
@@ -65,4 +65,7 @@ export function useConsent(kind: ConsentKind): Consent {
 }
 
 /** Missions, points and daily limits count days in the campus's zone, wherever the member is. */
-export const useCampusDay = (): IsoDate => dayInZone(useNow(), useCampus()?.timeZone ?? 'UTC');
+export function useCampusDay(): IsoDate {
+  const zone = useCampus()?.timeZone ?? 'UTC';
+  return useClock((now) => dayInZone(now, zone));
+}

@@ -1,9 +1,9 @@
 import { measurements } from '@campus/contract/records';
 import { meanOf, toShown, type MeasurementType, type Quantity } from '@campus/domain/records';
-import { addDays, dayNumber, fromDayNumber, localDay, weekStartOf } from '@campus/domain/time';
+import { addDays, dayNumber, fromDayNumber, weekStartOf } from '@campus/domain/time';
 import { useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
-import { useNow, useStoreQuery } from '@/platform/data';
+import { useStoreQuery, useToday } from '@/platform/data';
 import { formatNumber, formatWhen, t } from '@/platform/i18n';
 import { Caption, Chips, Stack, type Color } from '@/ui';
 import { Chart, type Series } from '@/ui/chart';
@@ -47,7 +47,7 @@ export function RecordChart({
   footer?: (days: number) => ReactElement;
 }): ReactElement {
   const unit = unitOf(type, usePreferences());
-  const today = localDay(useNow());
+  const today = useToday();
   const [range, setRange] = useState<keyof typeof RANGES>('month');
   const { steps, days, tickEvery, tick } = RANGES[range];
   const last = days === 1 ? today : weekStartOf(today);

@@ -8,7 +8,7 @@ import {
 } from '@campus/domain/records';
 import { useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
-import { newId, useStore } from '@/platform/data';
+import { AFTER_PAINT, newId, useStore } from '@/platform/data';
 import { t } from '@/platform/i18n';
 import { Chips, Columns, TextField, toast } from '@/ui';
 import { FormSheet, useFields } from '@/ui/form';
@@ -44,7 +44,7 @@ export default function RecordSheet({ type: fixedType, editing, onSaved, onClose
       if (safetyAdvice(record)) setSaved(record);
       else onClose();
       if (editing) toast(t('Saved', '저장했어요'));
-      else void announceSaved(store, id);
+      else setTimeout(() => void announceSaved(store, id), AFTER_PAINT);
     },
   });
   const advice = saved && safetyAdvice(saved);

@@ -10,5 +10,16 @@ export {
 } from './context';
 export { useDraft, type Draft } from './draft';
 export { useGrowingRows, useRefusedEdits, useRow, useRows, useStoreQuery, type Live } from './queries';
-export { useBalance, useNow, useOnline, useSync, useSyncState, useToday, type Sync } from './sync-state';
+export {
+  useBalance,
+  useClock,
+  useNow,
+  useOnline,
+  useSync,
+  useSyncState,
+  useToday,
+  type Sync,
+} from './sync-state';
 export { useServerAction } from './server-action';
+
+export { AFTER_PAINT } from './source';

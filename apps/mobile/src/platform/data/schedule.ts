@@ -1,7 +1,7 @@
 import { MINUTE, SECOND } from '@campus/domain/time';
 import { AppState } from 'react-native';
 import { airplane, online, watchNetwork } from '../network';
-import type { DataSource } from './source';
+import { AFTER_PAINT, type DataSource } from './source';
 
 const INTERVAL = MINUTE;
 const FIRST_RETRY = 2 * SECOND;
@@ -18,7 +18,7 @@ export function keepInSync({ store, engine }: DataSource): () => void {
   const subscriptions = [
     () => foreground.remove(),
     store.subscribe(({ source }) => {
-      if (source === 'edit') syncNow();
+      if (source === 'edit') setTimeout(syncNow, 2 * AFTER_PAINT);
     }),
     airplane.subscribe(syncNow),
     // The system's word is a hint, so the call is tried either way: a server on the local network may still answer.

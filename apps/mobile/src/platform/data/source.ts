@@ -13,6 +13,9 @@ export interface DataSource {
 /** Lets a query follow refused edits, which belong to no collection. */
 export const REFUSED_EDITS = { name: ':refused' };
 
+/** Milliseconds that work which follows an edit leaves to the screen. */
+export const AFTER_PAINT = 30;
+
 function touchedBy({ source, collections }: StoreEvent): QueryFilters {
   return {
     predicate: ({ meta }) =>
@@ -32,7 +35,16 @@ export function createDataSource(store: LocalStore, api: Api, accountId: string)
     // A screen opened later must not start from old rows, even for a frame: a form would keep them.
     queries.removeQueries({ ...touched, type: 'inactive' });
     // Invalidating alone would let a first read that is under way stand.
-    void queries.cancelQueries(touched).then(() => queries.invalidateQueries(touched));
+    // Plain rows are read first: they are what the member has just changed, and cost the least.
+    void queries.cancelQueries(touched).then(async () => {
+      await Promise.all([
+        queries.invalidateQueries({ ...touched, refetchType: 'none' }),
+        queries.refetchQueries({ ...touched, queryKey: ['store', 'rows'] }),
+        queries.refetchQueries({ ...touched, queryKey: ['store', 'row'] }),
+      ]);
+      await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT));
+      await queries.refetchQueries({ ...touched, stale: true });
+    });
   });
   return {
     store,

@@ -1,6 +1,6 @@
 import { localDay, MINUTE, type Instant, type IsoDate } from '@campus/domain/time';
 import type { SyncState, SyncStatus } from '@campus/sync';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { online } from '../network/connectivity';
 import { useObservable } from '../observable';
@@ -36,24 +36,31 @@ export function useSyncState<Value>(select: (state: SyncState) => Value): Value 
 /** The points that the server has confirmed. */
 export const useBalance = (): number => useSyncState(({ balance }) => balance);
 
-/** The server's time, renewed at each interval and on return to the app. To stamp an edit, call `store.now()`. */
-export function useNow(interval = MINUTE): Instant {
+/** Something worked out from the server's time, renewed at each interval, after a sync and on return to the app. */
+export function useClock<Value extends string | number>(
+  read: (now: Instant) => Value,
+  interval = MINUTE,
+): Value {
   const store = useStore();
-  const [now, setNow] = useState(() => store.now());
-  useEffect(() => {
-    const tick = (): void => setNow(store.now());
-    const timer = setInterval(tick, interval);
-    const returning = AppState.addEventListener('change', tick);
-    // Keeps a record saved this second from lying in the future, and follows a corrected clock.
-    const unsubscribe = store.subscribe(tick);
-    return () => {
-      clearInterval(timer);
-      returning.remove();
-      unsubscribe();
-    };
-  }, [store, interval]);
-  return now;
+  const subscribe = useCallback(
+    (tick: () => void) => {
+      const timer = setInterval(tick, interval);
+      const returning = AppState.addEventListener('change', tick);
+      const unsubscribe = store.subscribe(tick);
+      return () => {
+        clearInterval(timer);
+        returning.remove();
+        unsubscribe();
+      };
+    },
+    [store, interval],
+  );
+  return useSyncExternalStore(subscribe, () => read(store.now()));
 }
 
+/** To the interval. To stamp an edit, call `store.now()`. */
+export const useNow = (interval = MINUTE): Instant =>
+  useClock((now) => Math.floor(now / interval) * interval, interval);
+
 /** The date on this device's calendar. */
-export const useToday = (): IsoDate => localDay(useNow());
+export const useToday = (): IsoDate => useClock(localDay);

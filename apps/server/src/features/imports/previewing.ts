@@ -42,15 +42,13 @@ export async function previewFile(
     );
   }
   for (let first = 0; parts.length > 0; first += PARTS_PER_COMMIT) {
-    const rows = parts
-      .splice(0, PARTS_PER_COMMIT)
-      .map(({ collection, rows: content }, index) => ({
-        import_id: id,
-        part: first + index,
-        collection,
-        content,
-        applied: 0,
-      }));
+    const rows = parts.splice(0, PARTS_PER_COMMIT).map(({ collection, rows: content }, index) => ({
+      import_id: id,
+      part: first + index,
+      collection,
+      content,
+      applied: 0,
+    }));
     await db.write((tx) => tx.insertInto('import_parts').values(rows).execute());
     await setImmediate();
   }

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 import { DatabaseSync, type StatementSync } from 'node:sqlite';
-import { sqliteDialect, type SqliteConnection } from '@campus/sync';
+import type { SqliteConnection } from '@campus/sync';
 import { Kysely, sql } from 'kysely';
 import type { Engine } from './engine.ts';
 import { createRegisterTables, type RegisterTables } from './register.ts';
+import { sqliteDialect } from './sqlite-dialect.ts';
 import type { Tables } from './tables.ts';
 
 const CACHED_STATEMENTS = 500;

@@ -1,3 +1,4 @@
+import type { SqliteConnection, SqlValue } from '@campus/sync';
 import {
   CompiledQuery,
   SqliteAdapter,
@@ -8,15 +9,6 @@ import {
   type Driver,
   type QueryResult,
 } from 'kysely';
-
-export type SqlValue = string | number | null | Uint8Array;
-
-/** One open SQLite connection: expo-sqlite on devices, `node:sqlite` on the server and in tests. */
-export interface SqliteConnection {
-  /** Runs one statement. `changes` may be left out where nothing reads it. */
-  query(sql: string, parameters: readonly SqlValue[]): Promise<{ rows: unknown[]; changes?: number }>;
-  close(): Promise<void>;
-}
 
 /** SQLite does roll back schema changes, so a crash cannot leave half a migration. */
 class TransactionalAdapter extends SqliteAdapter {

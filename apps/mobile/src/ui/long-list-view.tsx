@@ -12,7 +12,7 @@ interface Props<Item> {
 }
 
 /** For a `fill` screen. Only the rows in view are drawn. */
-export function LongList<Item extends { id: string }>({
+export default function LongListView<Item extends { id: string }>({
   items,
   renderItem,
   header,
