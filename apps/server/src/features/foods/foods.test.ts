@@ -52,7 +52,7 @@ test.skipIf(!REFERENCE_DIR)('every bundled food agrees with its source', () => {
       gi: Math.round((row.gi ? row : (byName.get(food.giEstimate ?? '') ?? { gi: 0 })).gi),
     });
     expect(food.giEstimate !== undefined, food.name).toBe(
-      row.gi ? row.gi_basis.startsWith('ESTIMATE') : food.carbsG > 0,
+      row.gi ? row.gi_basis.startsWith('ESTIMATE') : food.carbsG > 0 || food.gi > 0,
     );
   }
 });

@@ -34,13 +34,15 @@ export function nodeSqliteConnection(database: DatabaseSync): SqliteConnection {
   };
 }
 
-function connect<Schema = Tables>(file: string, pragmas: string): Kysely<Schema> {
-  const database = new DatabaseSync(file, { timeout: 5000 });
-  database.exec(pragmas);
-  return new Kysely<Schema>({ dialect: sqliteDialect(nodeSqliteConnection(database)) });
-}
-
 export function openSqlite(file: string): Engine {
+  const opened: DatabaseSync[] = [];
+  function connect<Schema = Tables>(path: string, pragmas: string): Kysely<Schema> {
+    const database = new DatabaseSync(path, { timeout: 5000 });
+    opened.push(database);
+    database.exec(pragmas);
+    return new Kysely<Schema>({ dialect: sqliteDialect(nodeSqliteConnection(database)) });
+  }
+
   // secure_delete overwrites what is deleted, so that a purged member is gone from the file's bytes too.
   const writer = connect(
     file,
@@ -87,6 +89,8 @@ export function openSqlite(file: string): Engine {
       await register.destroy();
       await read.destroy();
       await writer.destroy();
+      // Kysely closes only a connection that has run a query.
+      for (const database of opened) if (database.isOpen) database.close();
     },
   };
 }

@@ -69,6 +69,14 @@ test.each([
   ['Korean in UTF-16', iconv.encode(KOREAN.replaceAll(',', '\t'), 'utf16')],
 ])('%s reads like a clean file', async (_, content) => expect(await brief(saved(content))).toEqual(CLEAN));
 
+test('a time that cannot be read skips its row, and an empty one is noon', async () => {
+  const { measurements, skipped } = await read(
+    saved('date,time,bp\n2025-03-22,late,124/79\n2025-03-23,,120/80\n'),
+  );
+  expect(measurements).toMatchObject([{ value1: 120 }]);
+  expect(skipped).toHaveLength(1);
+});
+
 test('a workbook reads like a clean file', async () => {
   const row = (number, cells) =>
     `<row r="${number}">${cells.map((cell, index) => `<c r="${'ABC'[index]}${number}"${typeof cell === 'string' ? ` t="inlineStr"><is><t>${cell}</t></is>` : `><v>${cell}</v>`}</c>`).join('')}</row>`;

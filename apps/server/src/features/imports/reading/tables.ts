@@ -101,7 +101,8 @@ export function readTable(
     // As when a decimal comma was not quoted: every later cell would be under the wrong heading.
     if (cells.slice(layout.width).some((cell) => cell.trim())) return findings.skip(where, 'extra_cells');
     const moment = parseMoment(whenOf(cells), order, thisYear);
-    if (!moment) return findings.skip(where, 'bad_date');
+    // Words in place of a time would otherwise pass as a bare date, and be filed under noon.
+    if (!moment || /^\D*\p{L}\D*$/u.test(cellOf(cells, 'time'))) return findings.skip(where, 'bad_date');
     const zone = cellOf(cells, 'zone');
     moment.offset ??= source.timesAreUtc ? 0 : offsetOf(zone);
     const takenAt = instantOf(moment, zone.includes('/') && isTimeZone(zone) ? zone : options.timeZone);
