@@ -19,7 +19,10 @@ const config: ExpoConfig = {
     bundleIdentifier: appId,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
-    infoPlist: { CFBundleLocalizations: ['en', 'ko'] },
+    infoPlist: {
+      CFBundleLocalizations: ['en', 'ko'],
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: appId,
