@@ -77,6 +77,11 @@ test('a time that cannot be read skips its row, and an empty one is noon', async
   expect(skipped).toHaveLength(1);
 });
 
+test('a context in full-width letters is understood', async () => {
+  const { measurements } = await read(saved('date,glucose (mg/dL),context\n2025-03-22,99,Ｆａｓｔｉｎｇ\n'));
+  expect(measurements).toMatchObject([{ context: 'fasting' }]);
+});
+
 test('a workbook reads like a clean file', async () => {
   const row = (number, cells) =>
     `<row r="${number}">${cells.map((cell, index) => `<c r="${'ABC'[index]}${number}"${typeof cell === 'string' ? ` t="inlineStr"><is><t>${cell}</t></is>` : `><v>${cell}</v>`}</c>`).join('')}</row>`;

@@ -23,7 +23,8 @@ interface Value {
 
 const BLANK = /^(|-+|–|—|n\/?a|null|none|없음)$/i;
 
-function contextIn(text: string): GlucoseContext | undefined {
+function contextIn(written: string): GlucoseContext | undefined {
+  const text = written.normalize('NFKC');
   if (/non.?fasting|not |^no$|비공복/i.test(text)) return 'none';
   if (/fasting|^yes$|공복|^(glu|fbs|fbg|fpg)\b/i.test(text)) return 'fasting';
   return /after|post|식후/i.test(text) ? 'postMeal' : undefined;
@@ -48,7 +49,7 @@ export function readTable(
       : `${cellOf(cells, 'year').replace(/\s*년$/, '')}-01-01`;
   const placeOf = (line: number): string => `${fileName && `${fileName}, `}row ${line}`;
   const isReading = (cells: string[]): boolean =>
-    source.keep?.value.test(cells[source.keep.position]?.trim() ?? '') ?? true;
+    source.keep?.value.test(cells[source.keep.position]?.normalize('NFKC').trim() ?? '') ?? true;
   const eachRow = (visit: RowVisitor): void =>
     table.forEachRow((cells, line) => line > headingLine && visit(cells, line));
 
