@@ -12,6 +12,7 @@ test('a phone signs in with a verified address of an allowed domain, and only th
   async function signInAs(claims, tamper = {}) {
     provider.signInAs(claims);
     const { url, attempt } = await campus.api(beginSingleSignOn, { body: { onPhone: true } });
+    expect(new URL(url).searchParams.get('prompt')).toBe('login');
     const callback = await provider.visit(url);
     const backInApp = new URL(
       (await campus.app.inject(callback.pathname + callback.search)).headers.location,

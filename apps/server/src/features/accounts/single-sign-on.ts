@@ -39,7 +39,10 @@ export function singleSignOnEndpoints(context: Context): Endpoint[] {
 
   return [
     endpoint(beginSingleSignOn, ({ body }) =>
-      withProvider((client) => depart(config, client, 'sso', body.onPhone, { scope: 'openid email' })),
+      // On a shared computer, the university may still have the previous person signed in.
+      withProvider((client) =>
+        depart(config, client, 'sso', body.onPhone, { scope: 'openid email', prompt: 'login' }),
+      ),
     ),
     endpoint(finishSingleSignOn, async ({ body, reply }) => {
       const { email, email_verified } = await claimsOf(body.arrival);

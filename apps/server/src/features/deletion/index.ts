@@ -11,7 +11,16 @@ import { endpoint } from '../../platform/http/endpoint.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import { asAccount, memberIdOf, readMember } from '../accounts/index.ts';
 import { audited } from '../staff/index.ts';
-import { cancel, followRegister, purge, PURGE_DELAY, request } from './lifecycle.ts';
+import { compactAfterPurges } from './compact.ts';
+import {
+  cancel,
+  detachAddress,
+  followRegister,
+  purge,
+  PURGE_DELAY,
+  registerRetirement,
+  request,
+} from './lifecycle.ts';
 import { retireUnproven } from './unproven.ts';
 
 const LISTED = 1000;
@@ -22,6 +31,7 @@ export const deletionFeature: Feature = {
   afterRestore: followRegister,
   jobs: [
     { name: 'purge', schedule: '*/10 * * * *', run: followRegister },
+    { name: 'compact', schedule: '15 4 * * *', run: compactAfterPurges },
     { name: 'retire-unproven', schedule: '30 9 * * *', run: retireUnproven },
   ],
   endpoints(context) {
@@ -75,16 +85,10 @@ export const deletionFeature: Feature = {
       }),
       endpoint(retireAddress, async ({ body, caller }) => {
         const id = await memberIdOf(db.read, body.email);
-        await request(context, id);
-        await db.register.deleteFrom('account_ids').where('member_id', '=', id).execute();
-        return audited(context, caller, { action: 'address.retire', subject: id }, async (tx) => {
-          await tx
-            .updateTable('members')
-            .set({ email: `retired:${id}`, password_hash: null })
-            .where('id', '=', id)
-            .execute();
-          await tx.deleteFrom('sessions').where('member_id', '=', id).execute();
-        });
+        await registerRetirement(context, id);
+        return audited(context, caller, { action: 'address.retire', subject: id }, (tx) =>
+          detachAddress(tx, id),
+        );
       }),
     ];
   },

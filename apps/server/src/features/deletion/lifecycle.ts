@@ -2,8 +2,10 @@ import { setImmediate } from 'node:timers/promises';
 import { consentVersions, DAYS_UNTIL_PURGE } from '@campus/domain/accounts';
 import { DAY } from '@campus/domain/time';
 import type { Context } from '../../platform/context.ts';
+import type { Sql } from '../../platform/database/index.ts';
 import { recordConsent } from '../accounts/index.ts';
 import { changeMembers, type MemberChanges } from '../sync/index.ts';
+import { noteForCompaction } from './compact.ts';
 
 declare module '../../platform/context.ts' {
   interface Feature {
@@ -40,6 +42,28 @@ export async function request(context: Context, memberId: string): Promise<void>
     )
     .execute();
   await markRequested(context, memberId, fresh.requested_at);
+}
+
+const retiredAddress = (memberId: string): string => `retired:${memberId}`;
+
+export async function detachAddress(tx: Sql, memberId: string): Promise<void> {
+  await tx
+    .updateTable('members')
+    .set({ email: retiredAddress(memberId), password_hash: null })
+    .where('id', '=', memberId)
+    .execute();
+  await tx.deleteFrom('sessions').where('member_id', '=', memberId).execute();
+}
+
+export async function registerRetirement(context: Context, memberId: string): Promise<void> {
+  const { register } = context.db;
+  await request(context, memberId);
+  await register
+    .insertInto('retirements')
+    .values({ member_id: memberId })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  await register.deleteFrom('account_ids').where('member_id', '=', memberId).execute();
 }
 
 const markCancelled = (context: Context, memberId: string): Promise<void> =>
@@ -103,6 +127,7 @@ async function erase(context: Context, memberId: string): Promise<void> {
       .where((challenge) => challenge.and({ email, audience: 'app' }))
       .execute();
   });
+  await noteForCompaction(context);
   await db.scrub();
 }
 
@@ -129,11 +154,16 @@ export async function followRegister(context: Context): Promise<void> {
     (
       await db.read
         .selectFrom('members')
-        .select(['id', 'deletion_requested_at'])
+        .select(['id', 'email', 'deletion_requested_at'])
         .where('id', 'in', listed)
         .execute()
     ).map((member) => [member.id, member]),
   );
+  for (const { member_id } of await db.register.selectFrom('retirements').selectAll().execute()) {
+    const member = present.get(member_id);
+    if (member && member.email !== retiredAddress(member_id))
+      await db.write((tx) => detachAddress(tx, member_id));
+  }
   for (const { member_id, requested_at, cancelled_at, purged_at } of entries) {
     const member = present.get(member_id);
     if (purged_at !== null) {

@@ -8,6 +8,8 @@ export interface RegisterTables {
     cancelled_at: number | null;
     purged_at: number | null;
   };
+  /** Accounts whose address has gone to someone else. */
+  retirements: { member_id: string };
   /** Gives an account made after the last backup its old id back, so that its devices can offer their rows again. */
   account_ids: { address_hash: string; member_id: string };
 }
@@ -17,6 +19,9 @@ export type Register = Kysely<RegisterTables>;
 export async function createRegisterTables(db: Register, prefix: string): Promise<void> {
   await sql`create table if not exists ${sql.raw(prefix)}deletions (member_id text primary key, requested_at bigint not null,
     cancelled_at bigint, purged_at bigint)`.execute(db);
+  await sql`create table if not exists ${sql.raw(prefix)}retirements (member_id text primary key)`.execute(
+    db,
+  );
   await sql`create table if not exists ${sql.raw(prefix)}account_ids (address_hash text primary key, member_id text not null unique)`.execute(
     db,
   );
