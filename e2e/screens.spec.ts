@@ -1,23 +1,6 @@
-import { join } from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { button, expect, signIn, test, untilCached } from './support/index.ts';
-
-/** `npm run screens` takes the whole matrix; otherwise each screen is visited once. */
-const isMatrix = process.env.SCREENS === 'all';
-const FOLDER = join(import.meta.dirname, '../.cache/screens');
-const LOOKS = isMatrix
-  ? (['light', 'dark'] as const).flatMap((colorScheme) =>
-      [320, 390, 1280].map((width) => ({ colorScheme, width })),
-    )
-  : [{ colorScheme: 'light' as const, width: 390 }];
-
-type Screen = [name: string, path: string, open?: (page: Page) => Promise<unknown>];
-
-const tap =
-  (name: RegExp, role: 'button' | 'link' = 'button') =>
-  (page: Page) =>
-    page.getByRole(role, { name }).first().click();
+import { LANGUAGES, plain, tap, TIMEOUT, visit, type Screen } from './support/screens.ts';
 
 async function compareMeals(page: Page): Promise<void> {
   for (const food of ['gimbap', 'cola']) {
@@ -46,9 +29,6 @@ async function getRecommendations(page: Page): Promise<void> {
     .first()
     .waitFor();
 }
-
-const plain = (...paths: string[]): Screen[] =>
-  paths.map((path) => [path.slice(1).replace(/\W+/g, '-') || 'home', path]);
 
 const EVERY_MEMBER = plain(
   '/',
@@ -103,79 +83,10 @@ const WITH_DATA: Screen[] = [
         .then(() => page.getByTestId('coupon-code').waitFor()),
   ],
 ];
-const STAFF: Screen[] = [
-  ...plain(
-    ...[
-      '',
-      '/missions',
-      '/lessons',
-      '/coupons',
-      '/statements',
-      '/foods',
-      '/adjustments',
-      '/deletions',
-      '/settings',
-      '/ranges',
-      '/staff',
-      '/audit',
-      '/status',
-    ].map((path) => `/console${path}`),
-    '/store',
-    '/demo',
-  ),
-  ...['missions', 'lessons', 'coupons', 'foods', 'settings', 'ranges', 'staff'].map((name): Screen => [
-    `console-${name}-form`,
-    `/console/${name}`,
-    tap(/^(Edit|수정)$/),
-  ]),
-  [
-    'store-answer',
-    '/store',
-    (page) => tap(/^(Check|확인)$/)(page).then(() => page.getByRole('status').waitFor()),
-  ],
-];
-
-async function visit(page: Page, prefix: string, screens: Screen[]): Promise<void> {
-  for (const [name, path, open] of screens) {
-    await page.goto(path);
-    await page
-      .getByRole('heading', { level: 1 })
-      .filter({ hasNotText: /^Campus Health$/ })
-      .first()
-      .waitFor();
-    await open?.(page);
-    await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
-    for (const { colorScheme, width } of LOOKS) {
-      const look = `${prefix}-${name}-${colorScheme}-${width}`;
-      await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-      await page.setViewportSize({ width, height: 844 });
-      await page.waitForTimeout(isMatrix ? 250 : 100);
-      await page.screenshot({ path: join(FOLDER, `${look}.png`), animations: 'disabled' });
-      // A frame that may run no script cannot run axe either.
-      const { violations } = await new AxeBuilder({ page })
-        .setLegacyMode()
-        .options({ iframes: false })
-        .analyze();
-      expect
-        .soft(
-          violations.map(({ id, nodes }) => `${id}: ${nodes[0]?.html.slice(0, 160)}`),
-          look,
-        )
-        .toEqual([]);
-      expect
-        .soft(
-          await page.evaluate(() => document.documentElement.scrollWidth - innerWidth),
-          `${look} overflows`,
-        )
-        .toBeLessThanOrEqual(0);
-    }
-  }
-}
-
 test.use({ demoOptions: { empty: false } });
-test.describe.configure({ timeout: isMatrix ? 1_800_000 : 400_000 });
+test.describe.configure({ timeout: TIMEOUT });
 
-for (const language of isMatrix ? ['en', 'ko'] : ['en']) {
+for (const language of LANGUAGES) {
   async function enter(page: Page, campus, email: string): Promise<void> {
     await signIn(page, campus, email);
     await expect(button(page, 'Log a measure')).toBeVisible();
@@ -196,11 +107,7 @@ for (const language of isMatrix ? ['en', 'ko'] : ['en']) {
 
   test(`screens of a new member, in ${language}`, async ({ campus, device }) => {
     const stranger = await device({ locale: language });
-    await visit(
-      stranger,
-      `${language}-empty`,
-      plain('/sign-in', '/sign-in/link#spent', '/console', '/store'),
-    );
+    await visit(stranger, `${language}-empty`, plain('/sign-in', '/sign-in/link#spent'));
     const page = await device();
     await signIn(page, campus, 'first@example.edu');
     await page.getByRole('heading', { name: 'Welcome' }).waitFor();
@@ -209,12 +116,5 @@ for (const language of isMatrix ? ['en', 'ko'] : ['en']) {
     const member = await device();
     await enter(member, campus, 'first@example.edu');
     await visit(member, `${language}-empty`, EVERY_MEMBER);
-  });
-
-  test(`staff screens, in ${language}`, async ({ campus, device }) => {
-    const page = await device({ locale: language });
-    await campus.staff(page.context(), 'admin@example.edu');
-    await campus.staff(page.context(), 'clerk@example.edu', 'store');
-    await visit(page, language, STAFF);
   });
 }

@@ -25,7 +25,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
   'test:e2e': browserTests,
   'test:acceptance': (args) => browserTests(['--grep', 'check \\d+:', ...args]),
   'test:install': () => run(['node', 'scripts/check-install.ts']),
-  screens: (args) => browserTests(['screens.spec.ts', ...args], { SCREENS: 'all' }),
+  screens: (args) => browserTests(['screens.spec.ts', 'staff-screens.spec.ts', ...args], { SCREENS: 'all' }),
   lint: (args) => run(['eslint', '--max-warnings', '0', ...args]),
   async typecheck() {
     for (const project of ['packages', 'apps/server', 'apps/console', 'apps/mobile', 'scripts'])
