@@ -22,6 +22,10 @@ export function errorText(error: unknown, wording: Wording = {}): string {
       'Too many attempts. Wait a few minutes and try again.',
       '시도 횟수가 너무 많아요. 몇 분 뒤에 다시 시도해 주세요.',
     ),
+    account_full: t(
+      'Your account is full. Delete old records or imports, and try again in five minutes.',
+      '계정의 저장 공간이 가득 찼어요. 오래된 기록이나 가져온 파일을 지우고 5분 뒤에 다시 시도해 주세요.',
+    ),
     not_found: t('This is no longer available.', '더 이상 이용할 수 없어요.'),
     consent_outdated: t(
       'The consent text has changed. Update the app to read it.',

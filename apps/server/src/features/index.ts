@@ -1,5 +1,6 @@
 export { accountsFeature } from './accounts/index.ts';
 export { adjustmentsFeature } from './adjustments/index.ts';
+export { allowancesFeature } from './allowances/index.ts';
 export { campusFeature } from './campus/index.ts';
 export { checkupsFeature } from './checkups/index.ts';
 export { couponsFeature } from './coupons/index.ts';

@@ -70,6 +70,8 @@ const settingsSchema = z.object({
   IOS_APP_ID: z.string().optional(),
   ANDROID_APP_ID: z.string().optional(),
   ANDROID_CERT_SHA256: list.optional(),
+  MEMBER_REQUESTS_PER_SECOND: z.coerce.number().positive().default(20),
+  MEMBER_STORAGE_MB: z.coerce.number().positive().default(1024),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

@@ -13,6 +13,11 @@ export interface RateLimit {
 
 const keyOf = (limit: RateLimit, subject: string): string => hashToken(`${limit.name}:${subject}`);
 
+export const tooManyAttempts = (wait: number): ApiError =>
+  new ApiError(429, 'too_many_attempts', 'Too many attempts. Try again later.', {
+    retryAfter: Math.ceil(wait / SECOND),
+  });
+
 /** Counts one hit, in the database so that servers share it, and refuses past the limit. Not for use in a transaction. */
 export async function countHit({ db, wallClock }: Context, limit: RateLimit, subject: string): Promise<void> {
   const now = wallClock.now();
@@ -29,10 +34,7 @@ export async function countHit({ db, wallClock }: Context, limit: RateLimit, sub
       .returning(['hits', 'resets_at'])
       .executeTakeFirstOrThrow(),
   );
-  if (hits > limit.hits) {
-    const retryAfter = Math.ceil((resets_at - now) / SECOND);
-    throw new ApiError(429, 'too_many_attempts', 'Too many attempts. Try again later.', { retryAfter });
-  }
+  if (hits > limit.hits) throw tooManyAttempts(resets_at - now);
 }
 
 export async function forgetHits({ db }: Context, limit: RateLimit, subject: string): Promise<void> {

@@ -1,9 +1,11 @@
+import { ApiError } from '@campus/contract';
 import { measurements } from '@campus/contract/records';
 import type { RefusedEdit } from '@campus/sync';
 import { useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
 import { describeRecord, RecordSheet } from '@/features/records';
 import { useRefusedEdits, useStore } from '@/platform/data';
+import { errorText } from '@/platform/errors';
 import { formatWhen, t } from '@/platform/i18n';
 import { attempt, Button, Card, EmptyState, ListRow, Notice, Screen } from '@/ui';
 
@@ -20,10 +22,12 @@ function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
           'Its date is in the future. This device’s clock may have been wrong.',
           '날짜가 미래로 되어 있어요. 기기의 시계가 틀렸을 수 있어요.',
         )
-      : t(
-          `The server did not accept its values. (${edit.reason})`,
-          `서버가 이 값을 받지 않았어요. (${edit.reason})`,
-        );
+      : edit.reason === 'account_full'
+        ? errorText(new ApiError(413, edit.reason, ''))
+        : t(
+            `The server did not accept its values. (${edit.reason})`,
+            `서버가 이 값을 받지 않았어요. (${edit.reason})`,
+          );
   return (
     <Card>
       <ListRow

@@ -10,6 +10,7 @@ import type { Tables } from '../../platform/database/index.ts';
 import { signInCookie } from '../../platform/http/cookies.ts';
 import type { Guards } from '../../platform/http/endpoint.ts';
 import { hashToken } from '../../platform/secrets.ts';
+import { memberPace, storageLimit } from '../allowances/index.ts';
 import { stateOf, type Member } from './members.ts';
 import { IDLE_LIMITS } from './sessions.ts';
 
@@ -19,6 +20,8 @@ export interface MemberCaller {
   state: Account['state'];
   sessionId: string;
   balance: number;
+  /** Over the storage limit when last measured. */
+  isFull: boolean;
   /** The newest versions, read with the sign-in so that a sync with nothing new needs no other query. */
   heads: Cursor;
 }
@@ -34,12 +37,12 @@ type Found = Pick<
   Selectable<Tables['sessions']>,
   'id' | 'token_hash' | 'member_id' | 'device_kind' | 'last_seen_at'
 > &
-  Pick<Member, 'email' | 'balance' | 'version' | 'onboarded_at' | 'deletion_requested_at'> &
+  Pick<Member, 'email' | 'balance' | 'stored_bytes' | 'version' | 'onboarded_at' | 'deletion_requested_at'> &
   Pick<Tables['campus_state'], 'epoch' | 'published_version'>;
 
 async function findSessions({ db }: Context, hashes: string[]): Promise<(Found | undefined)[]> {
   const { rows } = await sql<Found>`
-    select s.id, s.token_hash, s.member_id, s.device_kind, s.last_seen_at, m.email, m.balance, m.version,
+    select s.id, s.token_hash, s.member_id, s.device_kind, s.last_seen_at, m.email, m.balance, m.stored_bytes, m.version,
       m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version
     from ${db.given(
       { hash: 'text' },
@@ -77,6 +80,7 @@ async function markSeen({ db, clock, wallClock }: Context, sessions: Found[]): P
 
 export function memberGuards(context: Context): Pick<Guards, 'account' | 'member'> {
   const cookie = signInCookie(context.config, 'app');
+  const keepPace = memberPace(context);
   const find = batched((hashes: string[]) => findSessions(context, hashes), { maxWeight: 500 });
   const touch = batched((sessions: Found[]) => markSeen(context, sessions), { maxWeight: 500 });
 
@@ -86,6 +90,7 @@ export function memberGuards(context: Context): Pick<Guards, 'account' | 'member
     const idle = context.wallClock.now() - (session?.last_seen_at ?? 0);
     if (!session || idle > IDLE_LIMITS[session.device_kind])
       throw new ApiError(401, 'signed_out', 'Sign in to continue.');
+    keepPace(session.member_id, request);
     if (idle > (session.device_kind === 'sharedBrowser' ? MINUTE : HOUR)) {
       // Reading goes on while the disk is full.
       await touch(session).catch((err: unknown) =>
@@ -98,6 +103,7 @@ export function memberGuards(context: Context): Pick<Guards, 'account' | 'member
       state: stateOf(session),
       sessionId: session.id,
       balance: session.balance,
+      isFull: session.stored_bytes > storageLimit(context.config),
       heads: { epoch: session.epoch, own: session.version, published: session.published_version },
     };
   }

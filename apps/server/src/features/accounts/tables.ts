@@ -12,6 +12,9 @@ declare module '../../platform/database/tables.ts' {
       password_hash: string | null;
       balance: Generated<number>;
       version: Generated<number>;
+      /** What the member's data took up at `measured_version`. */
+      stored_bytes: Generated<number>;
+      measured_version: Generated<number>;
       created_at: number;
       /** The last sign-in that proved the mailbox. */
       proven_at: number;

@@ -6,6 +6,7 @@ import type { Feature } from '../../platform/context.ts';
 import { sweepScratch, withUpload } from '../../platform/files/upload.ts';
 import { endpoint } from '../../platform/http/endpoint.ts';
 import { countHit } from '../../platform/rate-limit.ts';
+import { requireRoom } from '../allowances/index.ts';
 import { advance, forget } from './applying.ts';
 import { previewFile, sweepPreviews } from './previewing.ts';
 
@@ -16,6 +17,7 @@ export const importsFeature: Feature = {
       if (!isTimeZone(query.timeZone))
         throw new ApiError(400, 'invalid_request', 'timeZone is not a known time zone.');
       await countHit(context, { name: 'import', hits: 60, per: HOUR }, caller.id);
+      await requireRoom(context, caller.id);
       return withUpload(context, request, importLimits.uploadBytes, (path) =>
         previewFile(context, caller.id, path, query),
       );

@@ -33,7 +33,10 @@ export function syncEndpoint(context: Context): Endpoint {
         body.cursor.published > heads.published);
     const from = isStale || !body.cursor ? { own: 0, published: 0 } : body.cursor;
 
-    const pushed = changes.length > 0 ? await push({ memberId: caller.id, deviceId, changes }) : null;
+    const pushed =
+      changes.length > 0
+        ? await push({ memberId: caller.id, deviceId, changes, isFull: caller.isFull })
+        : null;
     if (pushed === undefined) throw new ApiError(403, 'deletion_pending', 'This account is being deleted.');
     const head = pushed?.version ?? heads.own;
 

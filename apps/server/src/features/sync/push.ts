@@ -32,6 +32,8 @@ export interface Push {
   memberId: string;
   deviceId: string;
   changes: Change[];
+  /** The account is over its storage limit, so only deletes are taken. */
+  isFull?: boolean;
 }
 
 export interface PushResult {
@@ -91,7 +93,7 @@ async function beginMerge(changes: MemberChanges, pushes: Push[]): Promise<Merge
   };
 }
 
-function mergeChange(merge: Merge, { memberId, deviceId }: Push, change: Change): Outcome {
+function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change: Change): Outcome {
   const { entry, id } = change;
   const key = rowKey(memberId, change.collection, id);
   const current = merge.stored.get(key);
@@ -108,6 +110,8 @@ function mergeChange(merge: Merge, { memberId, deviceId }: Push, change: Change)
   if (!collection) return notStored(change.stamp, 'not_writable');
   const data = change.data === null ? null : collection.schema.safeParse(change.data).data;
   if (data === undefined) return notStored(change.stamp, 'invalid');
+  if (isFull && data !== null) return notStored(change.stamp, 'account_full');
+  if (isFull && !current?.data) return notStored(change.stamp);
 
   const { now } = merge.changes;
   const stamp = clampStamp(change.stamp, now, current?.stamp);
