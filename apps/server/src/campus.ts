@@ -1,44 +1,22 @@
 import type { AddressInfo } from 'node:net';
 import type { Clock } from '@campus/domain/time';
 import type { FastifyInstance } from 'fastify';
+import { claimDatabase } from './claim-database.ts';
 import * as allFeatures from './features/index.ts';
 import * as migrations from './migrations/index.ts';
 import { CommandError } from './platform/command.ts';
 import type { Config } from './platform/config.ts';
 import type { Context, Feature } from './platform/context.ts';
-import { migrate, openDatabase, type Database } from './platform/database/index.ts';
+import { migrate, openDatabase } from './platform/database/index.ts';
 import { createHttpServer } from './platform/http/server.ts';
 import { scheduleJobs } from './platform/jobs.ts';
 import { createLog } from './platform/log.ts';
 import { MailQueue } from './platform/mail/queue.ts';
-import { keyedHash, newId } from './platform/secrets.ts';
 
 export const systemClock: Clock = { now: () => Date.now() };
 
 export type CampusParts = Pick<Context, 'config'> &
   Partial<Pick<Context, 'mailer' | 'clock' | 'wallClock' | 'log'>>;
-
-/** Anyone can sign in as anyone in a demo, so neither kind of campus may open the other's data. */
-async function claimDatabase(db: Database, config: Config): Promise<void> {
-  const kind = config.demo ? 'demo' : 'real';
-  const key_check = keyedHash(config, 'check');
-  const state = await db.write(async (tx) => {
-    await tx
-      .insertInto('campus_state')
-      .values({ id: 1, kind, epoch: newId(), key_check, published_version: 0 })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    return tx.selectFrom('campus_state').select(['kind', 'key_check']).executeTakeFirstOrThrow();
-  });
-  if (state.kind !== kind) {
-    const setting = config.DATABASE_URL ? 'DATABASE_URL' : 'DATA_DIR';
-    throw new CommandError(
-      `${setting} holds the data of a ${state.kind} campus. Choose another for a ${kind} one.`,
-    );
-  }
-  if (state.key_check !== key_check)
-    throw new CommandError('SECRET_KEY is not the one that this campus was set up with.');
-}
 
 /** Opens and migrates the database and starts the features. The caller closes `context.db`. */
 export async function openCampus(parts: CampusParts): Promise<Context> {
@@ -46,10 +24,10 @@ export async function openCampus(parts: CampusParts): Promise<Context> {
   const db = await openDatabase({ dataDir: config.DATA_DIR, databaseUrl: config.DATABASE_URL });
   try {
     await migrate(db, { ...migrations });
-    await claimDatabase(db, config);
     const features = Object.values<Feature>(allFeatures).filter(
       (feature) => config.demo || !feature.demoOnly,
     );
+    await claimDatabase(db, config, features);
     const log = parts.log ?? createLog(config.LOG_LEVEL);
     const basics = { clock: systemClock, wallClock: systemClock, ...parts, log, db, features };
     const context: Context = { ...basics, mailer: parts.mailer ?? new MailQueue(basics) };

@@ -19,6 +19,6 @@ export async function run(args: string[]): Promise<void> {
   else throw new CommandError('Name the backup: campus-health restore FILE');
   await withCampus(config, finishRestore);
   console.log(
-    'Restored. Everyone signs in again, and open coupons wait in the console. Review the staff accounts.',
+    'Restored. Everyone signs in again, and open coupons wait in the console. Staff accounts that were changed after the backup are disabled.',
   );
 }

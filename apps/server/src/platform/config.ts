@@ -52,6 +52,7 @@ const settingsSchema = z.object({
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must list IP addresses or ranges')))
     .optional(),
   SECRET_KEY: secret,
+  OLD_SECRET_KEY: secret.optional(),
   BACKUP_DIR: z.string().optional(),
   METRICS_TOKEN: secret.optional(),
   OIDC_ISSUER: service.optional(),

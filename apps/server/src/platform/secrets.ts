@@ -41,7 +41,11 @@ export async function verifyPassword(password: string, stored: string | null | u
 export const newCode = (length: number): string =>
   Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
-type Keyed = Pick<Config, 'SECRET_KEY'>;
+export type Keyed = Pick<Config, 'SECRET_KEY'>;
+
+/** The present key and, while it is being replaced, the old one. */
+export const keysOf = ({ SECRET_KEY, OLD_SECRET_KEY }: Config): Keyed[] =>
+  OLD_SECRET_KEY ? [{ SECRET_KEY }, { SECRET_KEY: OLD_SECRET_KEY }] : [{ SECRET_KEY }];
 
 /** Each purpose has a key of its own, derived from SECRET_KEY. */
 export const keyFor = ({ SECRET_KEY }: Keyed, purpose: string): Buffer =>

@@ -1,4 +1,5 @@
 import { responseSchema } from '@campus/domain/questionnaires';
+import { DAY } from '@campus/domain/time';
 import { defineCollection } from '../collection.ts';
 
 export const responses = defineCollection({
@@ -6,4 +7,6 @@ export const responses = defineCollection({
   kind: 'device',
   schema: responseSchema,
   sort: ({ submittedAt }) => submittedAt,
+  // Answers from a clock set years ahead would be the latest for ever.
+  refuse: ({ submittedAt }, now) => (submittedAt > now + DAY ? 'in_future' : undefined),
 });

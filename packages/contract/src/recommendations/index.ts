@@ -11,6 +11,8 @@ export const adviceSchema = z.object({
   createdAt: instantSchema,
   /** What was sent to the AI for this list, answered or not. */
   shared: sharedFactsSchema.optional(),
+  /** Made while the member was hiding weight and diet, so that it names neither. */
+  hidesDiet: z.boolean().optional(),
   factsKey: z.string(),
   /** The campus days on which the AI last answered, and on which Refresh was last spent. */
   aiDay: z.string().optional(),

@@ -60,7 +60,7 @@ export const passSecondFactor = defineRoute({
   method: 'POST',
   path: '/api/console/second-factor',
   summary:
-    "Give an authenticator's code or a recovery code. The first success gives the recovery codes, once",
+    "Give an authenticator's code or a recovery code. An account without recovery codes gets new ones, shown once",
   access: 'staff',
   body: z.object({ code }),
   response: z.object({ recoveryCodes: z.array(z.string()).optional() }),

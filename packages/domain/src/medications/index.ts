@@ -24,12 +24,16 @@ export interface Dose {
   time: string;
 }
 
+/** Two devices can each begin a schedule for one medication. The one that began later replaces the other. */
+export const latestOfEachCourse = (schedules: readonly Schedule[]): Schedule[] => [
+  ...new Map(
+    [...schedules].sort((a, b) => a.startDate.localeCompare(b.startDate)).map((one) => [one.course, one]),
+  ).values(),
+];
+
 export function dosesOn(schedules: readonly Schedule[], date: IsoDate): Dose[] {
-  const doses = schedules
-    .filter(
-      ({ days, startDate, endDate = date }) =>
-        date >= startDate && date <= endDate && days.includes(weekdayOf(date)),
-    )
+  const doses = latestOfEachCourse(schedules.filter(({ startDate }) => startDate <= date))
+    .filter(({ days, endDate = date }) => date <= endDate && days.includes(weekdayOf(date)))
     .flatMap((schedule) =>
       schedule.times.map((time) => ({ id: `dose:${schedule.course}:${date}:${time}`, schedule, date, time })),
     );

@@ -62,16 +62,22 @@ export function recommendByRules(facts: Facts, variant = 0): Recommendation[] {
 }
 
 /** The product gives no such advice, whoever wrote it. */
-const NEVER_ADVISED =
-  /\b(los(e|ing)|shed|drop)\b.{0,20}\b(weight|kg|pounds)\b|weight.?(loss|reduction)|calori|kcal|\bdos(e|es|age)\b|감량|살을? ?빼|체중.{0,6}줄|칼로리|다이어트|복용량/i;
+const NEVER_ADVISED = [
+  /\b(los(e|ing)|shed|drop|reduc|lower|cut|trim)\w*\b.{0,20}\b(weight|kg|kilos?|pounds|bmi|waist|body fat)\b/i,
+  /weight.?(loss|reduction)|\bslim|calori|kcal|감량|살을? ?빼|(체중|몸무게|뱃살|체지방).{0,8}(줄|감소|빼)|칼로리|열량|다이어트/i,
+  /\bdos(e|es|age)\b|medicat|medicine|\bpills?\b|\btablets?\b|\d ?(mg|mcg|iu)\b|복용|투약|투여/i,
+];
+const ABOUT_WEIGHT = /\bweigh|\bbmi\b|\bwaist|overweight|obes|체중|몸무게|체질량|허리둘레|비만/i;
+
+function isFitToShow({ title, reason, category }: Recommendation, { hidesDiet }: Facts): boolean {
+  const text = [title.en, title.ko, reason.en, reason.ko].join('\n');
+  const isHidden = hidesDiet && (category === 'diet' || ABOUT_WEIGHT.test(text));
+  return !isHidden && !NEVER_ADVISED.some((pattern) => pattern.test(text));
+}
 
 /** An AI's items, made safe and complete: every risk category is there and comes first, and there are three to five. */
 export function completeAiItems(items: Recommendation[], facts: Facts): Recommendation[] {
-  const safe = items.filter(
-    ({ title, reason, category }) =>
-      !NEVER_ADVISED.test([title.en, title.ko, reason.en, reason.ko].join(' ')) &&
-      !(facts.hidesDiet && category === 'diet'),
-  );
+  const safe = items.filter((item) => isFitToShow(item, facts));
   const rules = recommendByRules(facts);
   const forRisks = atLevel(facts, 'risk').flatMap(
     (risk) => [...safe, ...rules].find(({ category }) => category === risk) ?? [],

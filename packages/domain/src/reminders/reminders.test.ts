@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { adherenceOf } from '../medications/index.ts';
+import { adherenceOf, dosesOn } from '../medications/index.ts';
 import { canTick, completionOf, planItemId } from '../plan/index.ts';
 import { noticesAfter } from './index.ts';
 
@@ -87,4 +87,13 @@ test('adherence follows a schedule that changed, and leaves out doses not yet du
       time: '12:00',
     }),
   ).toEqual([{ name: 'Iron', due: 3, taken: 1 }]);
+});
+
+test('a schedule that two devices changed on different days does not double its doses', () => {
+  const schedules = [
+    { ...daily, startDate: '2026-01-05', times: ['10:00'] },
+    { ...daily, startDate: '2026-01-03', times: ['09:00'] },
+  ];
+  const timesOn = (date) => dosesOn(schedules, date).map(({ time }) => time);
+  expect([timesOn('2026-01-04'), timesOn('2026-01-05')]).toEqual([['09:00'], ['10:00']]);
 });

@@ -1,11 +1,12 @@
 import { endSignIn, listSignIns } from '@campus/contract/accounts';
 import type { Context } from '../../platform/context.ts';
+import { keepDecision } from '../../platform/decisions.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
 import { notFound } from '../../platform/http/errors.ts';
 
-export const deviceEndpoints = ({ db }: Context): Endpoint[] => [
+export const deviceEndpoints = (context: Context): Endpoint[] => [
   endpoint(listSignIns, async ({ caller }) => {
-    const sessions = await db.read
+    const sessions = await context.db.read
       .selectFrom('sessions')
       .selectAll()
       .where('member_id', '=', caller.id)
@@ -24,7 +25,7 @@ export const deviceEndpoints = ({ db }: Context): Endpoint[] => [
   }),
   endpoint(endSignIn, async ({ params, caller }) => {
     const own = { id: params.id, member_id: caller.id };
-    await db.write(async (tx) => {
+    await context.db.write(async (tx) => {
       await tx
         .deleteFrom('sessions')
         .where((session) => session.and(own))
@@ -32,6 +33,7 @@ export const deviceEndpoints = ({ db }: Context): Endpoint[] => [
         .executeTakeFirstOrThrow(() => notFound('sign-in'));
       await tx.insertInto('ended_sign_ins').values(own).execute();
     });
+    await keepDecision(context, { subject_id: caller.id, topic: 'signOut', name: params.id, value: '' });
     return {};
   }),
 ];

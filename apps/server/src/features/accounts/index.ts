@@ -2,6 +2,7 @@ import { completeOnboarding, getAccount } from '@campus/contract/accounts';
 import type { Feature } from '../../platform/context.ts';
 import { endpoint } from '../../platform/http/endpoint.ts';
 import { sweepRateLimits } from '../../platform/rate-limit.ts';
+import { repeatDecisions } from './after-restore.ts';
 import { sweepChallenges } from './challenges.ts';
 import { consentEndpoints } from './consents.ts';
 import { deviceEndpoints } from './devices.ts';
@@ -23,6 +24,7 @@ export { createSession } from './sessions.ts';
 export const accountsFeature: Feature = {
   name: 'accounts',
   guards: memberGuards,
+  afterRestore: repeatDecisions,
   endpoints: (context) => [
     ...signInEndpoints(context),
     ...passwordEndpoints(context),

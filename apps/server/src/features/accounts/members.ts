@@ -5,7 +5,7 @@ import { DAY } from '@campus/domain/time';
 import type { Selectable } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import type { Sql, Tables } from '../../platform/database/index.ts';
-import { keyedHash, newId } from '../../platform/secrets.ts';
+import { newId } from '../../platform/secrets.ts';
 
 export type Member = Selectable<Tables['members']>;
 
@@ -54,24 +54,6 @@ export function provenMember({ clock }: Context, tx: Sql, email: string, id = ne
     .onConflict((conflict) => conflict.column('email').doUpdateSet({ proven_at: now, warned_at: null }))
     .returningAll()
     .executeTakeFirstOrThrow();
-}
-
-/** `provenMember` under the id that the register holds for the address, which a restore does not take away. */
-export async function registeredMember(context: Context, email: string): Promise<Member> {
-  const { db, config } = context;
-  const address_hash = keyedHash(config, `address:${email}`);
-  const known = await db.read
-    .selectFrom('members')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
-  const { member_id } = await db.register
-    .insertInto('account_ids')
-    .values({ address_hash, member_id: known?.id ?? newId() })
-    .onConflict((conflict) => conflict.column('address_hash').doUpdateSet({ address_hash }))
-    .returning('member_id')
-    .executeTakeFirstOrThrow();
-  return db.write((tx) => provenMember(context, tx, email, member_id));
 }
 
 export async function memberIdOf(db: Sql, typedAddress: string): Promise<string> {

@@ -2,9 +2,10 @@ import { ApiError } from '@campus/contract';
 import { setPassword, signInWithPassword } from '@campus/contract/accounts';
 import { MINUTE } from '@campus/domain/time';
 import type { Context } from '../../platform/context.ts';
+import { keepDecision } from '../../platform/decisions.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
 import { countHit, forgetHits, type RateLimit } from '../../platform/rate-limit.ts';
-import { hashPassword, verifyPassword } from '../../platform/secrets.ts';
+import { hashPassword, hashToken, verifyPassword } from '../../platform/secrets.ts';
 import { ATTEMPTS_PER_IP, redeemCode } from './challenges.ts';
 import { asAccount, readMember, requireAllowedAddress, type Member } from './members.ts';
 import { signIn } from './sessions.ts';
@@ -60,7 +61,7 @@ export const passwordEndpoints = (context: Context): Endpoint[] => [
     else if (body.code) await redeemCode(context, 'app', caller.email, body.code);
     else await requireFreshProof(context, caller.sessionId);
     const password_hash = await hashPassword(body.password);
-    return context.db.write(async (tx) => {
+    const account = await context.db.write(async (tx) => {
       await tx.updateTable('members').set({ password_hash }).where('id', '=', caller.id).execute();
       // Whoever knew the old password is signed out with it.
       await tx
@@ -70,5 +71,8 @@ export const passwordEndpoints = (context: Context): Endpoint[] => [
         .execute();
       return asAccount(await readMember(tx, caller.id));
     });
+    const value = hashToken(password_hash);
+    await keepDecision(context, { subject_id: caller.id, topic: 'password', name: '', value });
+    return account;
   }),
 ];

@@ -10,6 +10,7 @@ import type { SignInMethod } from './tables.ts';
 
 const OWN_DEVICE_IDLE = 90 * DAY;
 const LONGEST_SIGN_IN = 365 * DAY;
+const SIGN_INS_PER_MEMBER = 100;
 export const IDLE_LIMITS: Record<Device['kind'], number> = {
   phone: OWN_DEVICE_IDLE,
   ownBrowser: OWN_DEVICE_IDLE,
@@ -50,7 +51,15 @@ export async function createSession(
 /** Signs the member in: a phone gets the token in the reply, a browser only in a cookie. */
 export async function signIn(context: Context, reply: FastifyReply, session: NewSession): Promise<SignedIn> {
   const signInId = newId();
-  const token = await context.db.write((tx) => createSession(context, tx, { ...session, id: signInId }));
+  const token = await context.db.write(async (tx) => {
+    const own = tx.selectFrom('sessions').select('id').where('member_id', '=', session.member.id);
+    const leastUsed = own
+      .orderBy('last_seen_at', 'desc')
+      .limit(SIGN_INS_PER_MEMBER)
+      .offset(SIGN_INS_PER_MEMBER - 1);
+    await tx.deleteFrom('sessions').where('id', 'in', leastUsed).execute();
+    return createSession(context, tx, { ...session, id: signInId });
+  });
   const signedIn = { account: asAccount(session.member), signInId, serverTime: context.clock.now() };
   const { kind } = session.device;
   if (kind === 'phone') return { ...signedIn, token };

@@ -11,8 +11,9 @@ import type { FastifyReply } from 'fastify';
 import type { Context } from '../../platform/context.ts';
 import { signInCookie } from '../../platform/http/cookies.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
+import { registeredMember } from './account-ids.ts';
 import { addressOfLink, redeemCode, redeemLink, sendChallenge } from './challenges.ts';
-import { registeredMember, requireAllowedAddress } from './members.ts';
+import { requireAllowedAddress } from './members.ts';
 import { signIn } from './sessions.ts';
 
 export function signInEndpoints(context: Context): Endpoint[] {

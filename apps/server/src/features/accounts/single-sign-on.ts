@@ -5,7 +5,8 @@ import * as oauth from 'openid-client';
 import type { Context } from '../../platform/context.ts';
 import { endpoint, RawReply, type Endpoint } from '../../platform/http/endpoint.ts';
 import { allowancesFor, arrive, depart } from '../../platform/outside.ts';
-import { registeredMember, requireAllowedAddress } from './members.ts';
+import { registeredMember } from './account-ids.ts';
+import { requireAllowedAddress } from './members.ts';
 import { signIn } from './sessions.ts';
 
 export function singleSignOnEndpoints(context: Context): Endpoint[] {

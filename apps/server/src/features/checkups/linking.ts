@@ -18,7 +18,7 @@ export async function providerOf(context: Context): Promise<CheckupProvider> {
   if (SMART_FHIR_URL && SMART_CLIENT_ID)
     return (await import('./providers/smart.ts')).smartProvider(context, SMART_FHIR_URL, SMART_CLIENT_ID);
   if (CHECKUP_GATEWAY_URL && CHECKUP_GATEWAY_TOKEN)
-    return gatewayProvider(CHECKUP_GATEWAY_URL, CHECKUP_GATEWAY_TOKEN);
+    return gatewayProvider(context.clock, CHECKUP_GATEWAY_URL, CHECKUP_GATEWAY_TOKEN);
   if (demo) return sampleProvider(context.clock);
   throw new ApiError(409, 'no_provider', 'This campus has no checkup provider.');
 }
@@ -35,15 +35,19 @@ export async function storeLinked(
   const stored = new Map(rows.map(({ id, data }) => [id, data]));
   const own = rows.map(({ data }) => data).filter(({ source }) => source !== 'linked');
   const byDate = Map.groupBy(withoutKnown(results, own), ({ date }) => date);
-  const fresh = [...byDate]
-    .flatMap(([date, ofDate]) =>
-      ofDate.map((result, index) => ({
-        id: `linked:${date}:${index}`,
-        data: { ...result, source: 'linked' as const },
-      })),
-    )
-    .filter(({ id, data }) => !isDeepStrictEqual(stored.get(id), data));
+  const wanted = [...byDate].flatMap(([date, ofDate]) =>
+    ofDate.map((result, index) => ({
+      id: `linked:${date}:${index}`,
+      data: { ...result, source: 'linked' as const },
+    })),
+  );
+  const fresh = wanted.filter(({ id, data }) => !isDeepStrictEqual(stored.get(id), data));
   for (const { id, data } of fresh) changes.put(memberId, checkups, id, data);
+  // A date that the provider gives is replaced whole. One that it no longer gives may only be too old for it.
+  const [given, kept] = [new Set(results.map(({ date }) => date)), new Set(wanted.map(({ id }) => id))];
+  for (const { id, data } of rows)
+    if (data.source === 'linked' && given.has(data.date) && !kept.has(id))
+      changes.remove(memberId, checkups, id);
   return fresh.length;
 }
 

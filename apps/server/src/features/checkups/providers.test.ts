@@ -62,11 +62,31 @@ test('the gateway needs consent, adds no duplicates, fails cleanly, and unlinkin
     (response) => sendJson(response, {}, 403),
     (response) => sendJson(response, '[{"date"'),
     (response) => sendJson(response, [{ date: '2024-13-01', values: { GLU: 98 } }]),
+    (response) => sendJson(response, [{ date: '2204-05-01', values: { GLU: 98 } }]),
     (response) => sendJson(response, {}, 302, { location: '/' }),
   ]) {
     expect(await outcome(link())).toBe('import_failed');
   }
   expect(await stored()).toEqual(linked);
+});
+
+test('linking again replaces a date whole, and keeps the years that the provider has dropped', async () => {
+  const on = (date, values) => ({ date, values });
+  const [older, first, second] = [
+    on('2015-05-01', { GLU: 88 }),
+    on('2024-05-01', { GLU: 98 }),
+    on('2024-05-01', { HDL: 61 }),
+  ];
+  let answer = [older, first, second];
+  const { consent, stored, link } = await setUp(
+    (_request, response) => sendJson(response, answer),
+    (url) => ({ CHECKUP_GATEWAY_URL: url, CHECKUP_GATEWAY_TOKEN: 'credential' }),
+  );
+  await consent();
+  await link();
+  answer = [second];
+  await link();
+  expect(await stored()).toMatchObject([older, second]);
 });
 
 test.skipIf(!REFERENCE_DIR)(

@@ -1,3 +1,4 @@
+import { ApiError } from '@campus/contract';
 import { checkHeldData } from '@campus/contract/accounts';
 import {
   cancelDeletion,
@@ -39,6 +40,9 @@ export const deletionFeature: Feature = {
     return [
       endpoint(requestDeletion, ({ caller }) => request(context, caller.id).then(() => ({}))),
       endpoint(cancelDeletion, async ({ caller }) => {
+        // Otherwise a password alone would keep an address that may be someone else's by now.
+        if ((await readMember(db.read, caller.id)).warned_at !== null)
+          throw new ApiError(403, 'proof_needed', 'Sign in with a mailed code to keep this account.');
         await cancel(context, caller.id);
         return asAccount(await readMember(db.read, caller.id));
       }),

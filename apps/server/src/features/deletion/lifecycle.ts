@@ -93,9 +93,14 @@ export async function cancel(context: Context, memberId: string): Promise<void> 
     await markCancelled(context, memberId);
 }
 
+async function unregister({ db }: Context, memberId: string): Promise<void> {
+  await db.register.deleteFrom('account_ids').where('member_id', '=', memberId).execute();
+  await db.register.deleteFrom('decisions').where('subject_id', '=', memberId).execute();
+}
+
 async function erase(context: Context, memberId: string): Promise<void> {
   const { db } = context;
-  await db.register.deleteFrom('account_ids').where('member_id', '=', memberId).execute();
+  await unregister(context, memberId);
   for (let more = true; more; await setImmediate()) {
     more = await db.write(async (tx) => {
       const some = tx
@@ -127,6 +132,8 @@ async function erase(context: Context, memberId: string): Promise<void> {
       .where((challenge) => challenge.and({ email, audience: 'app' }))
       .execute();
   });
+  // A sign-in while the rows were going has registered the address again.
+  await unregister(context, memberId);
   await noteForCompaction(context);
   await db.scrub();
 }

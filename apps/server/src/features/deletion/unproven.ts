@@ -1,27 +1,28 @@
+import { setImmediate } from 'node:timers/promises';
 import { DAY } from '@campus/domain/time';
 import type { Context } from '../../platform/context.ts';
+import type { Sql } from '../../platform/database/index.ts';
 import { request } from './lifecycle.ts';
 
 const PROOF_LASTS = 365 * DAY;
 const NOTICE = 30 * DAY;
 
-/** Universities give old addresses to new people, so an account must show each year that it still has its own. */
-export async function retireUnproven(context: Context): Promise<void> {
-  const { db, clock, mailer, config } = context;
-  const now = clock.now();
-  const stale = await db.write((tx) =>
-    tx
-      .updateTable('members')
-      .set({ warned_at: now })
-      .where('proven_at', '<', now - PROOF_LASTS)
+/** The notice runs only from when the mail is in the queue, where it waits as long as the notice lasts. */
+async function warn({ db, clock, mailer, config }: Context, id: string): Promise<void> {
+  const member = (tx: Sql) => tx.updateTable('members').where('id', '=', id);
+  // Claimed first, so that two servers send one mail.
+  const claimed = await db.write((tx) =>
+    member(tx)
+      .set({ warned_at: clock.now() })
       .where('warned_at', 'is', null)
-      .where('deletion_requested_at', 'is', null)
       .returning('email')
-      .execute(),
+      .executeTakeFirst(),
   );
-  for (const { email } of stale) {
+  if (!claimed) return;
+  try {
     await mailer.send({
-      to: email,
+      to: claimed.email,
+      lifetime: NOTICE,
       subject: 'Keep your Campus Health account · 캠퍼스 헬스 계정 유지 안내',
       text: `This address has not been confirmed for a year. To keep your account, sign in with a mailed code or your university account within 30 days. Otherwise it will be deleted.
 
@@ -30,13 +31,26 @@ export async function retireUnproven(context: Context): Promise<void> {
 ${config.PUBLIC_URL}
 `,
     });
+  } catch (error) {
+    await db.write((tx) => member(tx).set({ warned_at: null }).execute());
+    throw error;
   }
-  const silent = await db.read
+}
+
+/** Universities give old addresses to new people, so an account must show each year that it still has its own. */
+export async function retireUnproven(context: Context): Promise<void> {
+  const now = context.clock.now();
+  const unproven = context.db.read
     .selectFrom('members')
     .select('id')
     .where('proven_at', '<', now - PROOF_LASTS)
-    .where('warned_at', '<', now - NOTICE)
-    .where('deletion_requested_at', 'is', null)
-    .execute();
-  for (const { id } of silent) await request(context, id);
+    .where('deletion_requested_at', 'is', null);
+  for (const { id } of await unproven.where('warned_at', 'is', null).execute()) {
+    await warn(context, id);
+    await setImmediate();
+  }
+  for (const { id } of await unproven.where('warned_at', '<', now - NOTICE).execute()) {
+    await request(context, id);
+    await setImmediate();
+  }
 }

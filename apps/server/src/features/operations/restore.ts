@@ -9,7 +9,7 @@ import type { Config } from '../../platform/config.ts';
 import type { Context } from '../../platform/context.ts';
 import { sqliteFile } from '../../platform/database/index.ts';
 import { scratchFile } from '../../platform/files/upload.ts';
-import { keyFor, newId } from '../../platform/secrets.ts';
+import { keyFor, keysOf, newId, type Keyed } from '../../platform/secrets.ts';
 import { BACKUP_MARK, IV_BYTES, TAG_BYTES } from './backup-format.ts';
 
 declare module '../../platform/context.ts' {
@@ -37,7 +37,7 @@ export function requireServerStopped({ DATA_DIR }: Config): void {
   }
 }
 
-async function decrypt(config: Config, path: string, target: string): Promise<void> {
+async function decrypt(keyed: Keyed, path: string, target: string): Promise<void> {
   const file = await open(path).catch(() => Promise.reject(new CommandError(`There is no file at ${path}.`)));
   try {
     const { size } = await file.stat();
@@ -48,7 +48,7 @@ async function decrypt(config: Config, path: string, target: string): Promise<vo
       throw new CommandError('That file is not a Campus Health backup.');
     const decipher = createDecipheriv(
       'aes-256-gcm',
-      keyFor(config, 'backup'),
+      keyFor(keyed, 'backup'),
       await bytesAt(BACKUP_MARK.length, IV_BYTES),
     );
     decipher.setAuthTag(await bytesAt(size - TAG_BYTES, TAG_BYTES));
@@ -72,7 +72,11 @@ export async function replaceDatabase(config: Config, backupPath: string): Promi
   requireServerStopped(config);
   const unpacked = await scratchFile({ config });
   try {
-    await decrypt(config, backupPath, unpacked);
+    const [, old] = keysOf(config);
+    await decrypt(config, backupPath, unpacked).catch((error: unknown) => {
+      if (old && error instanceof CommandError) return decrypt(old, backupPath, unpacked);
+      throw error;
+    });
     const restored = new DatabaseSync(unpacked);
     restored.prepare('update campus_state set epoch = ?').run(RESTORING);
     restored.close();

@@ -6,12 +6,14 @@ import type { Language } from '@campus/domain/text';
 import { DAY, dayInZone, yearOf } from '@campus/domain/time';
 import type { Context, Feature } from '../../platform/context.ts';
 import { endpoint } from '../../platform/http/endpoint.ts';
-import { countHit } from '../../platform/rate-limit.ts';
+import { countHit, type RateLimit } from '../../platform/rate-limit.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import { hasConsent } from '../accounts/index.ts';
 import { changeMembers, readMemberRow } from '../sync/index.ts';
 import { aiRecommender } from './ai.ts';
 import { readFacts } from './facts.ts';
+
+const AI_CALLS: RateLimit = { name: 'ai', hits: 30, per: DAY };
 
 async function recommend(
   context: Context,
@@ -30,13 +32,19 @@ async function recommend(
   if (hasAnswered && before.factsKey === keyOf(facts)) return;
 
   const aiUrl = config.AI_URL ?? features.find((feature) => feature.standInAi)?.standInAi?.(config);
-  const asksAi = aiUrl !== undefined && !hasAnswered && (await hasConsent(db.read, memberId, 'outsideAi'));
+  const wantsAi = aiUrl !== undefined && !hasAnswered && (await hasConsent(db.read, memberId, 'outsideAi'));
+  const asksAi =
+    wantsAi &&
+    (await countHit(context, AI_CALLS, memberId).then(
+      () => true,
+      () => false,
+    ));
   const answer = asksAi
-    ? await countHit(context, { name: 'ai', hits: 30, per: DAY }, memberId)
-        .then(() => aiRecommender(config, aiUrl)(facts.shared, language))
-        .catch((err: unknown) => log.warn({ err }, 'the AI gave no usable answer'))
+    ? await aiRecommender(config, aiUrl)(facts.shared, language).catch((err: unknown) =>
+        log.warn({ err }, 'the AI gave no usable answer'),
+      )
     : undefined;
-  const spendsRefresh = refresh && (!asksAi || answer !== undefined);
+  const spendsRefresh = refresh && (!wantsAi || answer !== undefined);
   const variant = (before?.variant ?? 0) + Number(spendsRefresh);
 
   await changeMembers(context, [memberId], async (changes) => {
@@ -48,6 +56,7 @@ async function recommend(
       items: answer && isCurrent ? completeAiItems(answer, facts) : recommendByRules(current, variant),
       createdAt: changes.now,
       shared: isCurrent ? facts.shared : undefined,
+      hidesDiet: current.hidesDiet,
       factsKey: keyOf(current),
       aiDay: answer ? today : before?.aiDay,
       refreshedDay: spendsRefresh ? today : before?.refreshedDay,

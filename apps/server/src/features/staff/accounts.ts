@@ -1,13 +1,15 @@
 import { ApiError, type RouteRequest } from '@campus/contract';
 import type { saveStaff } from '@campus/contract/staff';
 import type { Context } from '../../platform/context.ts';
+import { keepDecision } from '../../platform/decisions.ts';
 import { newId } from '../../platform/secrets.ts';
 import { requireAddress } from '../accounts/index.ts';
+import { fingerprintOf } from './after-restore.ts';
 import { audit } from './audit.ts';
 import { freshFactor } from './second-factor.ts';
 
 /** Gives the account's id. Nobody changes their own, so a campus cannot lose its last admin by a slip. */
-export function storeStaff(
+export async function storeStaff(
   context: Context,
   by: { id: string; email: string } | null,
   account: RouteRequest<typeof saveStaff>['body'],
@@ -15,7 +17,7 @@ export function storeStaff(
   const { role, storeId = '', disabled, resetSecondFactor } = account;
   const email = requireAddress(account.email);
   if (email === by?.email) throw new ApiError(403, 'own_account', 'Another admin must change your account.');
-  return context.db.write(async (tx) => {
+  const saved = await context.db.write(async (tx) => {
     const store =
       role === 'clerk'
         ? await tx
@@ -26,14 +28,15 @@ export function storeStaff(
         : undefined;
     const factor = freshFactor(context.config);
     const values = { role, store_id: store?.id ?? null, disabled_at: disabled ? context.clock.now() : null };
-    const { id } = await tx
+    const staff = await tx
       .insertInto('staff')
       .values({ id: newId(), email, ...values, ...factor })
       .onConflict((conflict) =>
         conflict.column('email').doUpdateSet({ ...values, ...(resetSecondFactor && factor) }),
       )
-      .returning('id')
+      .returningAll()
       .executeTakeFirstOrThrow();
+    const { id } = staff;
     await tx.deleteFrom('staff_sessions').where('staff_id', '=', id).execute();
     await audit(context, tx, by, {
       action: 'staff.save',
@@ -42,6 +45,9 @@ export function storeStaff(
         .filter(Boolean)
         .join(', '),
     });
-    return id;
+    return staff;
   });
+  const value = fingerprintOf(context.config, saved);
+  await keepDecision(context, { subject_id: saved.id, topic: 'staff', name: '', value });
+  return saved.id;
 }

@@ -2,7 +2,9 @@ import { listAudit, listStaff, saveStaff } from '@campus/contract/staff';
 import type { Feature } from '../../platform/context.ts';
 import { endpoint } from '../../platform/http/endpoint.ts';
 import { storeStaff } from './accounts.ts';
+import { disableChangedStaff } from './after-restore.ts';
 import { staffGuards } from './guards.ts';
+import { resealFactors } from './second-factor.ts';
 import { staffSignInEndpoints } from './sign-in.ts';
 
 export { storeStaff } from './accounts.ts';
@@ -13,6 +15,8 @@ export { createStaffSession } from './sign-in.ts';
 export const staffFeature: Feature = {
   name: 'staff',
   guards: staffGuards,
+  afterRestore: disableChangedStaff,
+  onKeyChanged: resealFactors,
   endpoints: (context) => [
     ...staffSignInEndpoints(context),
     endpoint(listStaff, async () => {

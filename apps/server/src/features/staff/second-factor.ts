@@ -4,7 +4,7 @@ import { MINUTE } from '@campus/domain/time';
 import { Secret, TOTP } from 'otpauth';
 import type { Config } from '../../platform/config.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Tables } from '../../platform/database/index.ts';
+import type { Sql, Tables } from '../../platform/database/index.ts';
 import { countHit, forgetHits, type RateLimit } from '../../platform/rate-limit.ts';
 import { keyedHash, newCode, seal, unseal } from '../../platform/secrets.ts';
 import { audit } from './audit.ts';
@@ -26,7 +26,7 @@ export const authenticatorOf = (
   { email, factor_secret }: Pick<Tables['staff'], 'email' | 'factor_secret'>,
 ): TOTP => new TOTP({ issuer: 'Campus Health', label: email, secret: unseal(config, factor_secret) });
 
-/** Each code works once. Gives the recovery codes if this enrolled the authenticator. */
+/** Each code works once. Gives new recovery codes to an account that has none. */
 export async function passFactor(
   context: Context,
   caller: StaffCaller,
@@ -49,8 +49,9 @@ export async function passFactor(
     if (!isFresh && left.length === hashes.length)
       throw new ApiError(401, 'wrong_code', 'That code is wrong or has been used.');
 
-    const issued =
-      staff.factor_step === null ? Array.from({ length: RECOVERY_CODES }, () => newCode(12)) : undefined;
+    // The demo's staff have none, so that trying it takes one step less.
+    const needsCodes = staff.factor_step === null || (staff.recovery_hashes === '' && !config.demo);
+    const issued = needsCodes ? Array.from({ length: RECOVERY_CODES }, () => newCode(12)) : undefined;
     const recovery_hashes = (issued?.map((one) => keyedHash(config, one)) ?? left).join(' ');
     await tx
       .updateTable('staff')
@@ -67,4 +68,15 @@ export async function passFactor(
   });
   await forgetHits(context, GUESSES, caller.id);
   return recoveryCodes;
+}
+
+/** Recovery codes are only hashed, so they end with the old key, and the next sign-in gives new ones. */
+export async function resealFactors(tx: Sql, reseal: (sealed: string) => string): Promise<void> {
+  for (const { id, factor_secret } of await tx.selectFrom('staff').selectAll().execute()) {
+    await tx
+      .updateTable('staff')
+      .set({ factor_secret: reseal(factor_secret), recovery_hashes: '' })
+      .where('id', '=', id)
+      .execute();
+  }
 }

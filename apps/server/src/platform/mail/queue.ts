@@ -2,6 +2,7 @@ import { DAY, MINUTE, SECOND } from '@campus/domain/time';
 import { createTransport, type Transporter } from 'nodemailer';
 import { isLoopback } from '../config.ts';
 import type { Context } from '../context.ts';
+import type { Sql } from '../database/index.ts';
 import { newId, seal, unseal } from '../secrets.ts';
 import type { Mail, Mailer } from './index.ts';
 
@@ -125,4 +126,13 @@ export class MailQueue implements Mailer {
       from: MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`,
     }));
   }
+}
+
+export async function resealMail(tx: Sql, reseal: (sealed: string) => string): Promise<void> {
+  for (const { id, sealed } of await tx.selectFrom('mail_queue').select(['id', 'sealed']).execute())
+    await tx
+      .updateTable('mail_queue')
+      .set({ sealed: reseal(sealed) })
+      .where('id', '=', id)
+      .execute();
 }

@@ -1,8 +1,9 @@
+import type { Clock } from '@campus/domain/time';
 import { fetchJson, readYearlyResults, type CheckupProvider } from './provider.ts';
 
 /** The address goes in the body, which proxies do not log. */
 export const gatewayProvider =
-  (url: string, token: string): CheckupProvider =>
+  (clock: Clock, url: string, token: string): CheckupProvider =>
   async ({ email, signal }) =>
     readYearlyResults(
       await fetchJson(url, {
@@ -11,4 +12,5 @@ export const gatewayProvider =
         headers: { authorization: `Bearer ${token}`, 'content-type': 'application/json' },
         body: JSON.stringify({ email }),
       }),
+      clock.now(),
     );

@@ -1,6 +1,8 @@
 import { setTimeout } from 'node:timers/promises';
+import { checkups } from '@campus/contract/checkups';
 import type { Arrival, Departure } from '@campus/contract/outside';
-import { checkupSchema, indicatorCodes, type CheckupResult } from '@campus/domain/checkups';
+import { indicatorCodes, type CheckupResult } from '@campus/domain/checkups';
+import type { Instant } from '@campus/domain/time';
 import * as z from 'zod';
 
 export interface ProviderRequest {
@@ -50,7 +52,7 @@ export async function fetchJson(
 const yearlySchema = z.object({ date: z.string(), values: z.record(z.string(), z.number().nullable()) });
 
 /** `{year, date, values}`, alone or in a list. Codes that we do not keep are dropped; a bad value fails the whole reply. */
-export function readYearlyResults(json: unknown): CheckupResult[] {
+export function readYearlyResults(json: unknown, now: Instant): CheckupResult[] {
   return z
     .array(yearlySchema)
     .max(1000)
@@ -59,8 +61,13 @@ export function readYearlyResults(json: unknown): CheckupResult[] {
       const kept = indicatorCodes.flatMap((code) =>
         typeof values[code] === 'number' ? [[code, values[code]] as const] : [],
       );
-      return kept.length > 0
-        ? [checkupSchema.omit({ source: true }).parse({ date, values: Object.fromEntries(kept) })]
-        : [];
+      if (kept.length === 0) return [];
+      const { source, ...result } = checkups.schema.parse({
+        date,
+        source: 'linked',
+        values: Object.fromEntries(kept),
+      });
+      if (checkups.refuse?.({ source, ...result }, now)) throw new Error('A checkup lies in the future.');
+      return [result];
     });
 }

@@ -31,5 +31,5 @@ export const sampleProvider =
         ...SOME_YEARS[index],
       },
     }));
-    return Promise.resolve(readYearlyResults(years));
+    return Promise.resolve(readYearlyResults(years, clock.now()));
   };
