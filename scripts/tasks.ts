@@ -65,8 +65,7 @@ const tasks: Record<string, (args: string[]) => Promise<void>> = {
         ],
         { env: { ...env, SOAK: '1' } },
       );
-    await soak();
-    await withPostgres(soak);
+    await Promise.all([soak(), withPostgres(soak)]);
   },
   'simulator-error': (args) => run(['node', 'scripts/simulator-error.ts', ...args]),
 };

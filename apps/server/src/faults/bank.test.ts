@@ -1,133 +1,138 @@
-import { measurements } from '@campus/contract/records';
-import { addDays, dayInZone, HOUR } from '@campus/domain/time';
+import { createApi } from '@campus/contract';
+import { checkCode, markUsed, redeemCoupon, saveCoupon } from '@campus/contract/coupons';
+import { checkIn, joinMission } from '@campus/contract/missions';
+import { dayInZone, HOUR } from '@campus/domain/time';
 import { expect, onTestFinished, test } from 'vitest';
 import { openCampus } from '../campus.ts';
-import { expireDue, redeem, useUp } from '../features/coupons/index.ts';
-import { closeDueMissions, join, setTodaysTotal, storeMission } from '../features/missions/index.ts';
-import { findProblems } from '../features/operations/index.ts';
-import { applyPushes, changeMembers } from '../features/sync/index.ts';
-import type { Context } from '../platform/context.ts';
+import { expireDue } from '../features/coupons/index.ts';
+import { closeDueMissions } from '../features/missions/index.ts';
+import type { Database } from '../platform/database/index.ts';
+import { createHttpServer } from '../platform/http/server.ts';
 import { seededRandom } from '../platform/random.ts';
+import { injecting, TestClock, type TestCampus } from '../testing/campus.ts';
 import { addCrowd } from '../testing/crowd.ts';
-import { campusForTest, outcome, publishCoupon, SOAK, walk } from '../testing/index.ts';
+import {
+  campusForTest,
+  offer,
+  outcome,
+  publishCoupon,
+  publishMission,
+  SOAK,
+  UNPACED,
+} from '../testing/index.ts';
+import { BankBooks, MISSION_POINTS } from './testing/bank-books.ts';
+import { save } from './testing/saving.ts';
 
+const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const OPERATIONS = SOAK ? 100_000 : 1500;
-const AT_ONCE = 16;
+const [AT_ONCE, MEMBERS, COST] = [16, 12, 6];
+const REFUSALS = ['not_enough_points', 'out_of_stock'];
+const RARE_REFUSALS = ['too_many_coupons', 'coupon_expired', 'mission_ended', 'not_found'];
 
-/** Earns, redeems, uses, expires and closes at once, on two servers where the database allows. Gives what does not add up. */
-async function runBank(operations: number, sabotage = (context: Context) => context): Promise<string[]> {
-  const campus = await campusForTest();
-  const { context, clock } = campus;
-  const second =
-    context.db.name === 'postgres'
-      ? await openCampus({ config: context.config, clock, mailer: campus.mailbox })
-      : context;
-  if (second !== context) onTestFinished(() => second.db.close());
-  const servers = [context, second].map(sabotage);
-  await publishCoupon((await campus.staff()).api, Math.ceil(operations / 30), { cost: 6, validDays: 1 });
-  const members = await addCrowd(context, 12);
-  const random = seededRandom(8);
-  const [issued, served, missions] = [[], new Set(), new Set()];
-  let next = 0;
+/** A server with its own connections. Campus time races ahead, while sign-ins stay fresh on the real clock. */
+async function openServer(campus: TestCampus, clock: TestClock, weaken: (db: Database) => unknown) {
+  const context = await openCampus({ ...campus.context, clock });
+  weaken(context.db);
+  const app = await createHttpServer(context);
+  onTestFinished(() => app.close().then(() => context.db.close()));
+  return { context, as: (headers) => createApi(injecting(app, headers)) };
+}
+
+/** Earns, redeems, uses, expires and closes at once, on two servers where the database allows. */
+async function runBank(operations: number, weaken = (_db: Database): unknown => undefined) {
+  const [campus, clock, random] = [await campusForTest({ env: UNPACED }), new TestClock(), seededRandom(8)];
+  const books = new BankBooks({ cup: Math.ceil(operations / 20), bun: Math.ceil(operations / 50) });
+  const [operator, terms] = [await campus.staff(), { cost: COST, validDays: 1 }];
+  await publishCoupon(operator.api, books.firstStock.cup, terms);
+  await operator.api(saveCoupon, {
+    params: { id: 'bun' },
+    body: { ...offer, ...terms, firstStock: books.firstStock.bun },
+  });
+  const [clerk, members] = [await campus.staff('clerk', 'cafe'), await addCrowd(campus.context, MEMBERS)];
+  const servers = [await openServer(campus, clock, weaken)];
+  if (onPostgres) servers.push(await openServer(campus, clock, weaken));
+  const [recent, missionDays] = [[], new Set()];
 
   async function operate(step: number): Promise<unknown> {
-    const [server, { id }, roll] = [random.pick(servers), random.pick(members), random.int(100)];
+    const [server, { id: memberId, token }, roll] = [
+      random.pick(servers),
+      random.pick(members),
+      random.int(100),
+    ];
+    const api = server.as({ authorization: `Bearer ${token}` });
     const today = dayInZone(clock.now(), 'Asia/Seoul');
     if (step % 8 === 0) clock.advance(HOUR);
-    if (roll < 35) {
-      const data = { type: 'weight', value1: 70, takenAt: 0, loggedAt: clock.now() };
-      return applyPushes(server, [
-        {
-          memberId: id,
-          deviceId: 'd',
-          changes: [{ entry: step, collection: measurements.name, id: `r${step >> 1}`, stamp: 1, data }],
-        },
-      ]);
+    // Neighbouring steps share ids, so that a request can meet its own repeat.
+    if (roll < 35) return save(api, memberId, [`r${step >> 3}`], clock.now());
+    if (roll < 60) {
+      const [couponId, requestId] = [random.pick(['cup', 'bun']), `q${step >> 4}`];
+      const { redemptionId } = await api(redeemCoupon, {
+        params: { id: couponId },
+        body: { requestId, cost: COST },
+      });
+      books.issued.set(redemptionId, { memberId, couponId, request: [memberId, couponId, requestId].join() });
+      return recent.push({ id: redemptionId, token });
     }
-    if (roll < 60)
-      return issued.push([
-        id,
-        await changeMembers(server, [id], (changes) =>
-          redeem(changes, id, 'cup', { requestId: `q${step >> 2}`, cost: 6 }),
-        ),
-      ]);
-    if (roll < 72 && issued.length > 0) {
-      const [owner, coupon] = random.pick(issued.slice(-40));
-      return (
-        (await changeMembers(server, [owner], (changes) => useUp(changes, coupon, null))) &&
-        served.add(coupon)
-      );
+    if (roll < 72 && recent.length > 0) {
+      const { id, token: owner } = random.pick(recent.slice(-40));
+      if (roll < 66) await server.as({ authorization: `Bearer ${owner}` })(markUsed, { params: { id } });
+      else {
+        const { code } = await server.context.db.read
+          .selectFrom('redemptions')
+          .select('code')
+          .where('id', '=', id)
+          .executeTakeFirstOrThrow();
+        const { verdict } = await server.as(clerk.headers)(checkCode, {
+          body: { code, confirmation: `c${step}` },
+        });
+        if (verdict !== 'confirmed') return;
+        books.confirmations.push(id);
+      }
+      return books.served.add(id);
     }
-    if (roll < 80) return expireDue(server);
-    if (roll < 85) return closeDueMissions(server);
-    if (!missions.has(today)) {
-      missions.add(today);
-      return server.db.write((tx) =>
-        storeMission(server, tx, {
-          id: today,
-          status: 'published',
-          mission: { ...walk, maxPoints: 8, startDate: today, endDate: addDays(today, 1) },
-        }),
-      );
+    if (roll < 78) return expireDue(server.context);
+    if (roll < 84) return closeDueMissions(server.context);
+    // A mission lasts one day, so that its last check-ins race its close.
+    if (!missionDays.has(today)) {
+      missionDays.add(today);
+      const mission = { maxPoints: MISSION_POINTS, startDate: today, endDate: today };
+      return publishMission(server.as(operator.headers), mission, 'published', today);
     }
-    await changeMembers(server, [id], (changes) => join(changes, id, today));
-    return changeMembers(server, [id], (changes) =>
-      setTodaysTotal(changes, id, today, { day: today, total: 1 }),
-    );
+    await api(joinMission, { params: { id: today } });
+    await api(checkIn, { params: { id: today }, body: { day: today, total: 1 } });
+    return books.checkIns.add(`${memberId}/${today}`);
   }
 
-  const refusals = new Set();
+  const outcomes = new Set<string>();
+  let next = 0;
   await Promise.all(
     Array.from({ length: AT_ONCE }, async () => {
-      while (next < operations) refusals.add(await outcome(operate(next++)));
+      while (next < operations) outcomes.add(await outcome(operate(next++)));
     }),
   );
   clock.advance(100 * HOUR);
-  await Promise.all(servers.flatMap((server) => [expireDue(server), closeDueMissions(server)]));
-
-  const ledger = await context.db.read.selectFrom('ledger').selectAll().execute();
-  const byReason = Map.groupBy(ledger, ({ reason }) => reason);
-  const coupons = new Set(issued.map(([, coupon]) => coupon));
-  const earners = await context.db.read
-    .selectFrom('participations')
-    .select('member_id')
-    .where('days_met', '>', 0)
-    .execute();
-  const expected = [
-    'ok',
-    'not_enough_points',
-    'out_of_stock',
-    'too_many_coupons',
-    'not_today',
-    'not_found',
-    'mission_ended',
-  ];
-  expect(
-    ['record', 'redeem', 'refund', 'mission'].map((reason) => byReason.get(reason)?.length > 5),
-  ).not.toContain(false);
-  return [
-    ...(await findProblems(context)),
-    ...[...refusals].filter((code) => !expected.includes(code)),
-    byReason.get('redeem').length !== coupons.size && 'a coupon was not paid for exactly once',
-    (byReason.get('refund').length !== coupons.size - served.size ||
-      byReason.get('refund').some(({ ref_id }) => served.has(ref_id))) &&
-      'a coupon was not either served or refunded',
-    byReason.get('mission').length !== earners.length && 'a mission did not pay exactly once',
-    [...Map.groupBy(byReason.get('record'), ({ member_id, day }) => member_id + day).values()].some(
-      ({ length }) => length > 5,
-    ) && 'a day paid more than five records',
-  ].filter(Boolean);
+  await Promise.all(servers.flatMap(({ context }) => [expireDue(context), closeDueMissions(context)]));
+  return { books, outcomes, problems: await books.problems(campus.context) };
 }
 
 test('balances equal the ledger, stock is conserved, and nothing pays twice', async () => {
-  expect(await runBank(OPERATIONS)).toEqual([]);
+  const { books, outcomes, problems } = await runBank(OPERATIONS);
+  expect(problems).toEqual([]);
+  expect(outcomes.difference(new Set(RARE_REFUSALS))).toEqual(new Set(['ok', ...REFUSALS]));
+  for (const count of [
+    books.confirmations.length,
+    books.checkIns.size,
+    books.issued.size - books.served.size,
+  ])
+    expect(count).toBeGreaterThan(OPERATIONS / 200);
 });
 
 test('the bank test fails without transactions', async () => {
-  expect(
-    await runBank(1500, (context) => ({
-      ...context,
-      db: { ...context.db, write: (work) => work(context.db.writer) },
-    })),
-  ).not.toEqual([]);
+  const { problems } = await runBank(600, (db) => (db.write = (work) => work(db.writer)));
+  expect(problems).not.toEqual([]);
+});
+
+test.skipIf(!onPostgres)('the bank test fails without row locks', async () => {
+  const { problems } = await runBank(600, (db) => (db.forUpdate = (query) => query));
+  expect(problems).not.toEqual([]);
 });

@@ -77,13 +77,21 @@ export const testProfile: Profile = {
   interestGroup: 'activity',
 };
 
+export const injecting =
+  (app: FastifyInstance, headers?: Record<string, string>): Transport =>
+  async (request) => {
+    const response = await app.inject({ ...request, headers: { ...request.headers, ...headers } });
+    return { status: response.statusCode, text: () => Promise.resolve(response.body) };
+  };
+
 /** A whole server in this process: on SQLite, or on PostgreSQL where TEST_DATABASE_URL is set. Jobs run when asked. */
 export async function startTestCampus({
   env = {},
   demo = false,
   postgres,
 }: { env?: Environment; demo?: boolean; postgres?: string } = {}): Promise<TestCampus> {
-  const storage = await scratchStorage(postgres);
+  // Text sorts as on SQLite, whatever this machine's language.
+  const storage = await scratchStorage(postgres, "template template0 lc_collate 'C'");
   const clock = new TestClock();
   const mailbox = new Mailbox();
   const logs: string[] = [];
@@ -93,10 +101,7 @@ export async function startTestCampus({
   const app = await createHttpServer(context);
   let members = 0;
 
-  const transport: TestCampus['transport'] = (headers) => async (request) => {
-    const response = await app.inject({ ...request, headers: { ...request.headers, ...headers } });
-    return { status: response.statusCode, text: () => Promise.resolve(response.body) };
-  };
+  const transport: TestCampus['transport'] = (headers) => injecting(app, headers);
 
   const member: TestCampus['member'] = async ({ email = `member${++members}@example.edu`, profile } = {}) => {
     const { id, token } = await context.db.write(async (tx) => {

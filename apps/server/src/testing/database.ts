@@ -16,10 +16,13 @@ export interface ScratchStorage {
 }
 
 /** A new data folder and, where a PostgreSQL server is named, a new database on it. */
-export async function scratchStorage(server = process.env.TEST_DATABASE_URL): Promise<ScratchStorage> {
+export async function scratchStorage(
+  server = process.env.TEST_DATABASE_URL,
+  options = '',
+): Promise<ScratchStorage> {
   const DATA_DIR = mkdtempSync(join(tmpdir(), 'campus-test-'));
   const name = `campus_test_${randomUUID().replaceAll('-', '')}`;
-  if (server) await administer(server, `create database ${name}`);
+  if (server) await administer(server, `create database ${name} ${options}`);
   return {
     env: {
       DATA_DIR,

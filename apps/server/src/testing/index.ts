@@ -58,3 +58,6 @@ export const upload = (campus: TestCampus, headers: object, url: string, payload
   });
 
 export const SOAK = process.env.SOAK === '1';
+
+/** Settings for a test that sends more than a member may, on a clock that stands still. */
+export const UNPACED = { MEMBER_REQUESTS_PER_SECOND: '1000000' };

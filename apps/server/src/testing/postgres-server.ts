@@ -13,9 +13,9 @@ export interface PostgresServer {
 }
 
 /** A PostgreSQL of our own on loopback, with its default settings, so with full durability. */
-export async function startPostgres(): Promise<PostgresServer> {
+export async function startPostgres(parent = tmpdir()): Promise<PostgresServer> {
   const binaries = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
-  const folder = mkdtempSync(join(tmpdir(), 'campus-postgres-'));
+  const folder = mkdtempSync(join(parent, 'campus-postgres-'));
   chmodSync(folder, 0o777);
   const port = await freePort();
   const run = (program: string, ...args: string[]): void => {

@@ -11,6 +11,7 @@ export const deviceEndpoints = (context: Context): Endpoint[] => [
       .selectAll()
       .where('member_id', '=', caller.id)
       .orderBy('last_seen_at', 'desc')
+      .orderBy('id')
       .execute();
     return {
       signIns: sessions.map(({ id, device_kind, device_name, created_at, last_seen_at }) => ({

@@ -115,16 +115,23 @@ export async function storeCoupon(
 }
 
 export async function readCatalogue(db: Sql): Promise<RouteReply<typeof listCatalogue>> {
-  const offers = await db.selectFrom('coupons').selectAll().orderBy('store_id').orderBy('cost').execute();
+  const offers = await db
+    .selectFrom('coupons')
+    .selectAll()
+    .orderBy('store_id')
+    .orderBy('cost')
+    .orderBy('id')
+    .execute();
   const held = await db
     .selectFrom('redemptions')
     .selectAll()
     .where('status', '=', 'held')
     .orderBy('expires_at')
+    .orderBy('id')
     .limit(1000)
     .execute();
   return {
-    stores: await db.selectFrom('stores').selectAll().orderBy('name').execute(),
+    stores: await db.selectFrom('stores').selectAll().orderBy('name').orderBy('id').execute(),
     coupons: offers.map((row) => ({
       ...row,
       storeId: row.store_id,

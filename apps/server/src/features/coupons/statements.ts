@@ -21,6 +21,7 @@ export function statementEndpoints({ db }: Context): Endpoint[] {
         .selectFrom('stores')
         .select(['id', 'name'])
         .orderBy('name')
+        .orderBy('id')
         .execute()) {
         const { used, cents } = await usedIn(store.id, query.month)
           .select(({ fn }) => fn.sum<number | null>('cash_cents').as('cents'))
@@ -40,6 +41,7 @@ export function statementEndpoints({ db }: Context): Endpoint[] {
         .groupBy(['used_day', 'item', 'cash_cents'])
         .orderBy('used_day')
         .orderBy('item')
+        .orderBy('cash_cents')
         .execute();
       const total = (of: (line: (typeof lines)[number]) => number): number =>
         lines.reduce((sum, line) => sum + of(line), 0);

@@ -70,6 +70,7 @@ export const deletionFeature: Feature = {
           .selectAll()
           .where('cancelled_at', 'is', null)
           .orderBy('requested_at', 'desc')
+          .orderBy('member_id')
           .limit(LISTED)
           .execute();
         return {

@@ -93,6 +93,8 @@ export async function readTeams(db: Sql, memberId: string, missionId: string): P
     .select(['name', 'size', 'score'])
     .where('score', 'is not', null)
     .orderBy('score', 'desc')
+    .orderBy('name')
+    .orderBy('id')
     .limit(RANKED_TEAMS)
     .execute();
   const ranking = leading.map(({ name, size, score }) => ({

@@ -56,6 +56,7 @@ export async function listPublished<Data>(
     .selectFrom('published_rows')
     .select(['id', 'data'])
     .where('collection', '=', collection.name)
+    .orderBy('id')
     .execute();
   return rows.flatMap(({ id, data }) => (data ? [{ id, data: JSON.parse(data) as Data }] : []));
 }

@@ -39,6 +39,8 @@ export async function withUpload<Result>(
     await pipeline(limited, createWriteStream(path, { mode: 0o600 }));
     return await use(path);
   } finally {
+    // A body that is left half read would stall the next request on its connection.
+    (request.body as Readable).resume();
     await rm(path, { force: true });
   }
 }

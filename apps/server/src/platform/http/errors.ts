@@ -23,7 +23,8 @@ function refusalFor({ db }: Context, error: FastifyError): ApiError | undefined 
   if (statusCode === 413)
     return new ApiError(413, 'too_large', 'The request is larger than this route allows.');
   if (statusCode < 500) return new ApiError(statusCode, 'invalid_request', error.message);
-  const outage = db.outage(error);
+  // An upload goes to a file, and can fill the disk before the database does.
+  const outage = ['ENOSPC', 'EDQUOT'].includes(error.code) ? 'storage_full' : db.outage(error);
   return outage && new ApiError(503, outage, OUTAGES[outage]);
 }
 
