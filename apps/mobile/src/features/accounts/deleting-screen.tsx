@@ -9,7 +9,12 @@ import { Button, Caption, Card, EmptyState, Failure, Screen } from '@/ui';
 
 export default function DeletingScreen(): ReactElement {
   const { account, server } = useSignedIn();
-  const cancelling = useAction(async () => updateAccount(await server.api(cancelDeletion)));
+  const cancelling = useAction(async () => updateAccount(await server.api(cancelDeletion)), {
+    proof_needed: t(
+      'This address has not been confirmed for a year. Sign out, and sign in with a mailed code to keep the account.',
+      '1년 동안 이 주소가 확인되지 않았어요. 계정을 유지하려면 로그아웃한 뒤 메일 코드로 로그인해 주세요.',
+    ),
+  });
   const date = formatWhen(account.purgeAt ?? 0);
   return (
     <Screen title={t('Deletion pending', '삭제 대기 중')}>

@@ -10,4 +10,4 @@ export {
 export { Contacts } from './contacts';
 export { interestNames } from './profile-names';
 export { usePublicCampus } from './sign-in/shared';
-export { DeletingScreen, OnboardingScreen } from './gates';
+export { DeletingScreen, OnboardingScreen, RenewConsentScreen } from './gates';

@@ -6,6 +6,7 @@ import { t } from '@/platform/i18n';
 import { endSession, updateAccount } from '@/platform/session';
 import { Button, Card, Checkbox, Failure, Screen, Text } from '@/ui';
 import { useFields } from '@/ui/form';
+import { processingTerms } from './processing-terms';
 import { ProfileFields, readProfile, typedProfile } from './profile-fields';
 
 export default function OnboardingScreen(): ReactElement {
@@ -49,12 +50,7 @@ export default function OnboardingScreen(): ReactElement {
         <ProfileFields field={form.field} />
       </Card>
       <Card title={t('Your health data', '건강 정보')}>
-        <Text>
-          {t(
-            'Your university stores your profile, records, checkups and answers to show you trends and suggestions. Programme staff cannot read them. You can download everything or withdraw at any time; withdrawing deletes it all within 30 days.',
-            '학교는 변화 추이와 추천을 보여 드리기 위해 프로필, 기록, 검진 결과, 설문 응답을 보관해요. 운영 담당자는 이 정보를 볼 수 없어요. 언제든 내려받거나 동의를 철회할 수 있고, 철회하면 30일 안에 모두 삭제돼요.',
-          )}
-        </Text>
+        <Text>{processingTerms()}</Text>
         <Checkbox
           label={t('I agree to the processing of my health data', '건강 정보 처리에 동의해요')}
           value={agreed}

@@ -2,12 +2,15 @@ import { useState, type ReactElement } from 'react';
 import { useConsent } from '@/features/accounts';
 import { t } from '@/platform/i18n';
 import { Confirm, ListRow } from '@/ui';
+import { useCheckups } from './lens';
 
 export function UnlinkRow(): ReactElement | null {
   const { given, withdraw } = useConsent('checkupLinking');
   const [asking, setAsking] = useState(false);
   const title = t('Unlink checkup records', '검진 기록 연동 해제');
-  if (!given && !asking) return null;
+  // Linked rows can outlast their consent: a device sends them back after a restore.
+  const hasLinked = useCheckups().data.some(({ source }) => source === 'linked');
+  if (!given && !hasLinked && !asking) return null;
   return (
     <>
       <ListRow icon="link" title={title} onPress={() => setAsking(true)} />

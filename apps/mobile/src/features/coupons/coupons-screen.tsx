@@ -24,7 +24,8 @@ export default function CouponsScreen(): ReactElement {
   /** The request's id is stored before it is sent, so that a retry, even after a restart, cannot buy a second coupon. */
   async function redeem(id: string, cost: number): Promise<void> {
     const key = `redeeming:${id}`;
-    const requestId = (await store.getLocal<string>(key)) ?? newId();
+    const unanswered = await store.getLocal<string>(key);
+    const requestId = unanswered ?? newId();
     await store.setLocal(key, requestId);
     const answer = api(redeemCoupon, { params: { id }, body: { requestId, cost } });
     const isUnsettled = await answer.then(
@@ -33,7 +34,11 @@ export default function CouponsScreen(): ReactElement {
         [UNREACHABLE, 'database_unavailable', 'server_error'].includes(errorCode(error) ?? ''),
     );
     if (!isUnsettled) await Promise.all([store.setLocal(key, undefined), syncNow()]);
-    router.push({ pathname: '/coupons/[id]', params: { id: (await answer).redemptionId } });
+    const { redemptionId } = await answer;
+    // That earlier request's coupon is over by now, so the member is asking for another.
+    if (unanswered && own.some((row) => row.id === redemptionId && row.status !== 'issued'))
+      return redeem(id, cost);
+    router.push({ pathname: '/coupons/[id]', params: { id: redemptionId } });
   }
 
   const list = (title: string, rows: typeof own): ReactElement | false =>

@@ -1,7 +1,7 @@
 import type { Row as Stored } from '@campus/contract';
 import { schedules } from '@campus/contract/medications';
-import type { Schedule } from '@campus/domain/medications';
-import { addDays, timeOfDaySchema } from '@campus/domain/time';
+import { latestOfEachCourse, type Schedule } from '@campus/domain/medications';
+import { addDays, timeOfDaySchema, type IsoDate } from '@campus/domain/time';
 import { useState, type ReactElement } from 'react';
 import { DoseReminderSwitch } from '@/features/reminders';
 import { newId, useRows, useStore, useToday } from '@/platform/data';
@@ -24,6 +24,7 @@ import {
 import { FormSheet, unlessProblems, useFields } from '@/ui/form';
 import { daysProblem, describeDays, EVERY_DAY, WeekdayField } from '@/ui/weekday-field';
 import { WhenField } from '@/ui/when-field';
+import { firstDayOfChange } from './change';
 
 const MAX_TIMES = 12;
 
@@ -38,14 +39,15 @@ function ScheduleSheet({
   const today = useToday();
   const old = editing?.data;
   // What was due on earlier days stays as it was.
-  const ended = editing
-    ? [
-        {
-          id: editing.id,
-          data: editing.data.startDate < today ? { ...editing.data, endDate: addDays(today, -1) } : null,
-        },
-      ]
-    : [];
+  const endedBefore = (date: IsoDate): Stored<Schedule | null>[] =>
+    editing
+      ? [
+          {
+            id: editing.id,
+            data: editing.data.startDate < date ? { ...editing.data, endDate: addDays(date, -1) } : null,
+          },
+        ]
+      : [];
   const form = useFields({
     initial: {
       name: old?.name ?? '',
@@ -66,10 +68,13 @@ function ScheduleSheet({
       ),
     async save(edited) {
       const course = old?.course ?? newId();
+      const startDate = await firstDayOfChange(store, course, edited.times, today);
       await store.write(schedules, [
-        ...ended,
-        { id: `${course}:${today}`, data: { ...edited, course, startDate: today } },
+        ...endedBefore(startDate),
+        { id: `${course}:${startDate}`, data: { ...edited, course, startDate } },
       ]);
+      if (startDate > today)
+        toast(t('Saved. The new times begin tomorrow.', '저장했어요. 바뀐 시간은 내일부터 적용돼요.'));
       onClose();
     },
   });
@@ -77,7 +82,7 @@ function ScheduleSheet({
   const stop = (row: Stored<Schedule>): void => {
     attempt(
       store
-        .write(schedules, ended)
+        .write(schedules, endedBefore(today))
         .then(() =>
           toast(t('Schedule ended', '복약 일정을 끝냈어요'), () => store.put(schedules, row.id, row.data)),
         ),
@@ -135,7 +140,8 @@ function ScheduleSheet({
 
 export default function MedicationsScreen(): ReactElement {
   const { data, isLoading } = useRows(schedules);
-  const current = data.filter((row) => !row.data.endDate);
+  const latest = latestOfEachCourse(data.map((row) => row.data));
+  const current = data.filter((row) => !row.data.endDate && latest.includes(row.data));
   const [sheet, setSheet] = useState<{ editing?: Stored<Schedule> }>();
   return (
     <Screen

@@ -43,19 +43,25 @@ export function useAdvice(): {
         await api(getRecommendations, { body: { language: language.get(), refresh } });
         setWorkedOutAt(undefined);
       } catch (error) {
-        if (errorCode(error) !== UNREACHABLE) throw error;
+        if (![UNREACHABLE, 'database_unavailable'].includes(errorCode(error) ?? '')) throw error;
         setWorkedOutAt(store.now());
       }
     },
     { refresh_used: t('You can refresh again tomorrow.', '내일 다시 새로 받을 수 있어요.') },
   );
+  // A list from before weight and diet were hidden may name them, in a reason as well as in an item.
+  const isUnfit = data.hidesDiet && !stored.data?.hidesDiet && Boolean(stored.data?.items.length);
+  const createdAt = workedOutAt ?? (isUnfit ? stored.data?.createdAt : undefined);
   const advice =
-    workedOutAt && profile
-      ? { items: recommendByRules(factsOf({ ...data, profile })), createdAt: workedOutAt }
+    createdAt && profile
+      ? {
+          items: recommendByRules(factsOf({ ...data, profile })),
+          createdAt,
+          refreshedDay: stored.data?.refreshedDay,
+        }
       : stored.data;
-  const items = advice?.items.filter(({ category }) => !data.hidesDiet || category !== 'diet') ?? [];
   return {
-    advice: advice && items.length > 0 ? { ...advice, items } : undefined,
+    advice: advice?.items.length ? advice : undefined,
     isLoading: stored.isLoading,
     getting,
   };

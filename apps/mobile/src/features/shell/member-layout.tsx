@@ -1,11 +1,12 @@
-import { OWN_ROW_ID, preferences, profile } from '@campus/contract/accounts';
+import { consents, OWN_ROW_ID, preferences, profile } from '@campus/contract/accounts';
 import { CAMPUS_SETTINGS_ID, campusSettings } from '@campus/contract/campus';
+import { consentVersions } from '@campus/domain/accounts';
 import { Redirect, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { DeletingScreen, OnboardingScreen } from '@/features/accounts';
+import { DeletingScreen, OnboardingScreen, RenewConsentScreen } from '@/features/accounts';
 import { ReminderScheduler } from '@/features/reminders';
-import { DataProvider, useDataSource, useRow } from '@/platform/data';
+import { DataProvider, useDataSource, useOnline, useRow } from '@/platform/data';
 import { chooseLanguage, t } from '@/platform/i18n';
 import { resumeSession, useSession, type StartFailure } from '@/platform/session';
 import { Button, EmptyState, Refresh, Screen, useColors, useIsWide } from '@/ui';
@@ -45,10 +46,13 @@ function MemberScreens(): ReactElement {
   const backgroundColor = useColors().ground;
   const chosen = useRow(preferences, OWN_ROW_ID);
   const basics = [chosen, useRow(profile, OWN_ROW_ID), useRow(campusSettings, CAMPUS_SETTINGS_ID)];
+  const agreedVersion = useRow(consents, 'processing').data?.version ?? consentVersions.processing;
+  const online = useOnline();
   useEffect(() => {
     if (chosen.data) chooseLanguage(chosen.data.language);
   }, [chosen.data]);
   if (basics.some(({ isLoading }) => isLoading)) return <Screen title={TITLE} loading />;
+  if (online && agreedVersion < consentVersions.processing) return <RenewConsentScreen />;
   return (
     <Refresh value={() => engine.sync()}>
       <View style={{ flex: 1, flexDirection: 'row' }}>
