@@ -19,6 +19,11 @@ export async function run(args: string[]): Promise<void> {
   else throw new CommandError('Name the backup: campus-health restore FILE');
   await withCampus(config, finishRestore);
   console.log(
-    'Restored. Everyone signs in again, and open coupons wait in the console. Staff accounts that were changed after the backup are disabled.',
+    [
+      'Restored. Everyone signs in again. Still to do:',
+      'Review the staff accounts. Those that were changed after the backup are disabled.',
+      'Have an operator settle the coupons that were open in it, under Stores and coupons.',
+      'Settle with each store the coupons both issued and used after the backup. No statement has them.',
+    ].join('\n  - '),
   );
 }

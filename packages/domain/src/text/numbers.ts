@@ -6,6 +6,12 @@ export function parseDecimal(typed: string): number | undefined {
   return DECIMAL.test(text) ? Number(text.replace(',', '.')) : undefined;
 }
 
+/** For amounts that run into thousands, as prices do: `2,500` is 2500, and `2,5` is still 2.5. */
+export function parseAmount(typed: string): number | undefined {
+  const text = typed.normalize('NFKC').trim();
+  return parseDecimal(/^[+-]?[1-9]\d{0,2}([, ]\d{3})+(\.\d*)?$/.test(text) ? text.replace(/[, ]/g, '') : text);
+}
+
 /** Rounds half away from zero on the decimal digits, so 1.005 gives 1.01. */
 export function roundTo(value: number, decimals: number): number {
   const scale = 10 ** decimals;

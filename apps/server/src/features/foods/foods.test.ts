@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { foods, importMenu, saveFood } from '@campus/contract/foods';
 import { bundledFoods, withCampusFoods } from '@campus/domain/food-catalogue';
 import { indexFoods } from '@campus/domain/food-search';
-import { foodSchema } from '@campus/domain/foods';
+import { eaten, foodSchema } from '@campus/domain/foods';
+import { suggestSwaps } from '@campus/domain/simulator';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { csvTable } from '../../platform/files/table.ts';
@@ -31,6 +32,47 @@ test('a menu as Excel saves it is previewed, stored and synced, and an archived 
   expect(bowl).toMatchObject({ carbsG: 75.5, giEstimate: expect.any(String) });
   await api(saveFood, { body: { ...bowl, archived: true } });
   expect(await found('북관')).toEqual([]);
+});
+
+const HEADINGS = 'Name;Portion (g);Carbohydrate (g);Sugar (g);Protein (g);Fat (g)';
+const menuOf = (...sheets) =>
+  readMenu(
+    sheets.map((sheet) => csvTable(sheet)),
+    {},
+  );
+
+test.each([
+  ['thousands commas', `${HEADINGS}\nParty ramen;1,250;160.5;8;30;41`],
+  ['thousands points', `${HEADINGS}\nParty ramen;1.250;160,5;8;30;41`],
+  ['thousands spaces', `${HEADINGS}\nParty ramen;1\u202f250;160,5;8;30;41`],
+  ['exponents', `${HEADINGS}\nParty ramen;1.25E+03;1.605E+02;8;30;41`],
+  ['other units', `${HEADINGS.replace('(g)', '(kg)')}\nParty ramen;1,25;160.5 g;8,000 mg;30;41`],
+  ['odd spaces', `${HEADINGS}\n"Party\u00a0\n ramen";1250;160.5;8;30;41`],
+  [
+    'units, totals and repeats',
+    `${HEADINGS}\n;g;g;g;g;g\n${`Party ramen;1250;160.5;8;30;41\n${HEADINGS}\n`.repeat(2)}Total;2500;321;16;60;82`,
+  ],
+])('a menu with %s reads as a clean one', (_, text) => {
+  const { foods: read, preview } = menuOf(text);
+  expect(read).toEqual(menuOf(`${HEADINGS}\nParty ramen;1250;160.5;8;30;41`).foods);
+  expect([read[0].portionG, preview.errors]).toEqual([1250, []]);
+});
+
+test('every sheet is read, and a food named for its kind gets swaps', () => {
+  const { foods: read } = menuOf(
+    `${HEADINGS}\n북관 콜라;355;39;39;0;0\nCoffee cake;80;40;20;4;12`,
+    `Tuesday\n${HEADINGS}\n순대국밥;600;70;3;30;15\nSpecial;300;30;3;9;9`,
+  );
+  expect(read.map(({ kind, category }) => [kind, category])).toEqual([
+    ['soft', 'drink'],
+    ['pastry', 'side'],
+    ['riceSoup', 'main'],
+    [undefined, 'main'],
+  ]);
+  expect(suggestSwaps([eaten(read[0])], withCampusFoods(read))[0].item.food).toMatchObject({
+    category: 'drink',
+    carbsG: 0,
+  });
 });
 
 test.skipIf(!REFERENCE_DIR)('every bundled food agrees with its source', () => {

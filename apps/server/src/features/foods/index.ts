@@ -39,6 +39,14 @@ export const foodsFeature: Feature = {
         const menu = await withUpload(context, request, MENU_BYTES, (path) =>
           inWorker<Menu>('foods/menu', { path, choices: query }),
         );
+        // What an operator added to a food by hand outlives the next import.
+        const known = new Map(
+          (query.store ? await listPublished(context.db.read, foods) : []).map(({ data }) => [data.id, data]),
+        );
+        for (const food of menu.foods) {
+          const { aliases = [], kind = food.kind } = known.get(food.id) ?? {};
+          Object.assign(food, { aliases, kind });
+        }
         for (; query.store && menu.foods.length > 0; await setImmediate()) {
           const some = menu.foods.splice(0, FOODS_PER_COMMIT);
           await audited(context, caller, { action: 'foods.import', detail: String(some.length) }, (tx) =>
