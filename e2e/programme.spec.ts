@@ -40,7 +40,7 @@ async function publishCoupon(console) {
     {
       'Item (English)': 'Fruit cup',
       'Cost in points': '50',
-      'Paid to the store': '2500',
+      'Paid to the store': '2,500',
       'Valid for (days)': '2',
       'First stock': '10',
     },

@@ -28,6 +28,11 @@ export async function startDemo({ empty = true, env = {} } = {}) {
   const codeFor = async (to: string) => /\d{8}/.exec(await mailTo(to))?.[0] ?? '';
   const factorOf = async (email: string) =>
     (await api(getDemo)).staff.find((one) => one.email === email)?.code ?? '';
+  const staffApi = (context: BrowserContext): Api =>
+    createApi(async ({ url, body, ...request }) => {
+      const response = await context.request.fetch(server.url + url, { ...request, data: body });
+      return { status: response.status(), text: () => response.text() };
+    });
   const profile = { birthYear: 1985, sex: 'male', heightCm: 175, interestGroup: 'bloodSugar' } as const;
 
   return {
@@ -36,6 +41,7 @@ export async function startDemo({ empty = true, env = {} } = {}) {
     mailTo,
     codeFor,
     factorOf,
+    staffApi,
     async nextDay(days = 1) {
       for (let day = 0; day < days; day++) await api(advanceDemoDay);
     },
@@ -53,10 +59,7 @@ export async function startDemo({ empty = true, env = {} } = {}) {
     },
     /** Signs a browser in as staff without its forms. */
     async staff(context: BrowserContext, email: string, page: 'console' | 'store' = 'console') {
-      const own = createApi(async ({ url, body, ...request }) => {
-        const response = await context.request.fetch(server.url + url, { ...request, data: body });
-        return { status: response.status(), text: () => response.text() };
-      });
+      const own = staffApi(context);
       await own(requestStaffMail, { body: { page, email, language: 'en' } });
       await own(signInStaff, { body: { page, proof: { email, code: await codeFor(email) } } });
       if (page === 'console') await own(passSecondFactor, { body: { code: await factorOf(email) } });

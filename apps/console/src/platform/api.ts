@@ -73,6 +73,18 @@ export const useChange = <Input = void, Result = unknown>(
     },
   });
 
+export const showFailure = (error: Error): void =>
+  void notifications.show({
+    color: 'red',
+    message: errorText(error),
+    autoClose: 8000,
+    withCloseButton: false,
+  });
+
+/** Asking again would be refused again. */
+export const isRefusal = (error: Error): boolean =>
+  error instanceof ApiError && [400, 403, 413, 415, 422].includes(error.status);
+
 export const newId = (): string => crypto.randomUUID();
 
 const KOREAN: Record<string, string> = {
@@ -95,7 +107,10 @@ const KOREAN: Record<string, string> = {
   too_large: '파일이 너무 커요.',
   too_many: '행이 너무 많아요.',
   cut_short: '파일이 끊겼거나 손상됐어요.',
-  not_recognised: '제목 행을 찾지 못했어요.',
+  not_recognised:
+    '제목 행을 찾지 못했어요. 이름, 1회 분량, 탄수화물, 당류, 단백질, 지방 열이 있는 CSV나 xlsx 파일을 골라 주세요.',
+  server_error: '서버에 문제가 생겼어요. 다시 시도해 주세요.',
+  invalid_request: '입력한 값을 확인해 주세요.',
   empty_file: '빈 파일이에요.',
 };
 

@@ -18,5 +18,14 @@ export const said = (text: Localized): string => inLanguage(text, language);
 
 export const formatNumber = (value: number): string => value.toLocaleString(language);
 
+export const formatDays = (first: string, last: string): string =>
+  new Intl.DateTimeFormat(language, { dateStyle: 'medium', timeZone: 'UTC' }).formatRange(
+    new Date(first),
+    new Date(last),
+  );
+
+export const formatMonth = (month: string): string =>
+  new Date(`${month}-01`).toLocaleDateString(language, { year: 'numeric', month: 'long', timeZone: 'UTC' });
+
 export const formatMoment = (instant: number): string =>
   new Date(instant).toLocaleString(language, { dateStyle: 'medium', timeStyle: 'short' });

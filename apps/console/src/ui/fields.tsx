@@ -3,6 +3,7 @@ import type { Localized } from '@campus/domain/text';
 import { NativeSelect, SimpleGrid, Textarea, TextInput, type NativeSelectProps } from '@mantine/core';
 import type { ReactElement, ReactNode } from 'react';
 import { t } from '@/platform/i18n';
+import { badgeCell, type Cell } from './cells';
 
 export const noText: Localized = { en: '', ko: '' };
 
@@ -55,17 +56,25 @@ export const Choice = ({
   <NativeSelect {...select} data={Object.entries(options).map(([value, label]) => ({ value, label }))} />
 );
 
-export const statusNames: Record<PublishStatus, string> = {
+const statusNames: Record<PublishStatus, string> = {
   draft: t('Draft', '초안'),
   published: t('Published', '게시됨'),
   archived: t('Archived', '보관됨'),
 };
 
+export const statusCell = (status: PublishStatus): Cell =>
+  badgeCell(statusNames[status], status === 'published' ? 'good' : undefined);
+
 export const StatusField = (select: NativeSelectProps): ReactElement => (
   <Choice
-    label={t('Status', '상태')}
-    description={t('Members see only what is published.', '게시된 것만 구성원에게 보여요.')}
-    options={statusNames}
+    mr="auto"
+    w={{ base: '100%', xs: 'auto' }}
+    aria-label={t('Status', '상태')}
+    options={{
+      draft: t('Draft: hidden from members', '초안: 구성원에게 안 보임'),
+      published: t('Published: members see it', '게시: 구성원에게 보임'),
+      archived: t('Archived: no longer shown', '보관: 더 이상 안 보임'),
+    }}
     {...select}
   />
 );

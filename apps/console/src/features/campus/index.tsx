@@ -1,9 +1,9 @@
 import { changeCampusSettings, getCampusSettings, type CampusSettings } from '@campus/contract/campus';
-import { Alert, Button, Fieldset, NumberInput, Text, TextInput } from '@mantine/core';
+import { Alert, Button, Fieldset, Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { Choice, DataTable, Editor, Fields, Loaded, Page, Panel } from '@/ui';
+import { Choice, DataTable, Editor, Fields, Loaded, NumberField, Page, Panel } from '@/ui';
 
 const kinds = {
   emergency: t('Emergency', '응급'),
@@ -34,8 +34,7 @@ const SettingsEditor = ({
       <>
         <Fields>
           <TextInput label={t('Campus name', '캠퍼스 이름')} {...form.getInputProps('name')} />
-          <NumberInput
-            hideControls
+          <NumberField
             label={t('Open coupons per member', '1인당 보유 쿠폰 수')}
             {...form.getInputProps('maxOpenCoupons')}
           />
@@ -110,7 +109,7 @@ export default function CampusPage(): ReactElement {
               columns={{
                 [t('Kind', '종류')]: (row) => kinds[row.kind],
                 [t('Name', '이름')]: (row) => row.name,
-                [details.phone]: (row) => row.phone ?? row.url,
+                [t('Phone or web', '전화·웹')]: (row) => [row.phone, row.url].filter(Boolean).join(' · '),
                 [details.hours]: (row) => row.hours,
               }}
             />

@@ -7,11 +7,11 @@ import {
   type Range,
   type RangeTable,
 } from '@campus/domain/checkups';
-import { Button, Fieldset, NumberInput, Text } from '@mantine/core';
+import { Button, Fieldset, Text } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { said, t } from '@/platform/i18n';
-import { DataTable, Editor, Fields, Loaded, Page, RowButton } from '@/ui';
+import { DataTable, Editor, Fields, Loaded, NumberField, Page, RowButton } from '@/ui';
 
 const limits = {
   clinicUnder: t('See a clinician under', '진료 권고(미만)'),
@@ -47,23 +47,25 @@ const RangeEditor = ({
           <Fieldset key={sex} legend={sexes[sex]}>
             <Fields>
               {(Object.keys(limits) as (keyof Range)[]).map((limit) => (
-                <NumberInput
+                <NumberField
                   key={limit}
-                  hideControls
                   label={limits[limit]}
-                  value={form.values[sex][limit] ?? ''}
+                  error={form.errors[`${sex}.${limit}`]}
+                  value={form.values[sex][limit]}
                   onChange={(value) =>
                     form.setFieldValue(sex, {
                       ...form.values[sex],
-                      [limit]: value === '' ? undefined : Number(value),
+                      [limit]: value,
                     })
                   }
                 />
               ))}
             </Fields>
-            <Text size="sm" c="var(--mantine-color-error)">
-              {form.errors[sex]}
-            </Text>
+            {form.errors[sex] && (
+              <Text size="sm" mt="xs" c="var(--risk)">
+                {form.errors[sex]}
+              </Text>
+            )}
           </Fieldset>
         ))}
         <Button variant="default" onClick={() => form.setValues(defaultRanges[code])}>
@@ -89,7 +91,7 @@ export default function RangesPage(): ReactElement {
           <>
             <DataTable
               rows={[...indicatorCodes]}
-              empty=""
+
               columns={{
                 [t('Indicator', '항목')]: nameOf,
                 [sexes.female]: (code) => describe(ranges[code].female),

@@ -1,49 +1,11 @@
-import { listCatalogue, settleHeld } from '@campus/contract/coupons';
-import { spacedCode } from '@campus/domain/codes';
-import { Alert, Button } from '@mantine/core';
+import { listCatalogue } from '@campus/contract/coupons';
+import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
-import { api, newId, useChange, useRoute } from '@/platform/api';
-import { formatMoment, formatNumber, said, t } from '@/platform/i18n';
-import { DataTable, Failure, Loaded, noText, Page, RowButton, statusNames } from '@/ui';
-import { CouponEditor, StockEditor, StoreEditor, type Catalogue } from './editors';
-
-function HeldCoupons({ held }: Pick<Catalogue, 'held'>): ReactElement {
-  const settling = useChange((body: { ids: string[]; wereUsed: boolean }) => api(settleHeld, { body }));
-  return (
-    <>
-      <Alert color="yellow">
-        {t(
-          'These coupons were open in the restored backup, and may have been used since. Ask the stores, mark those that were, and release the rest.',
-          '복구한 백업에서 미사용 상태였던 쿠폰이에요. 그 뒤에 사용됐을 수 있으니 매장에 확인해 사용된 것은 표시하고 나머지는 풀어 주세요.',
-        )}
-      </Alert>
-      <DataTable
-        title={t('On hold', '확인 중')}
-        rows={held}
-        empty=""
-        columns={{
-          [t('Code', '코드')]: ({ code }) => spacedCode(code),
-          [t('Store', '매장')]: (row) => row.storeName,
-          [t('Item', '상품')]: (row) => said(row.item),
-          [t('Issued', '발급')]: (row) => formatMoment(row.issuedAt),
-        }}
-        actions={({ id }) => (
-          <RowButton
-            label={t('It was used', '사용됨')}
-            onClick={() => settling.mutate({ ids: [id], wereUsed: true })}
-          />
-        )}
-      />
-      <Failure error={settling.error} />
-      <Button
-        loading={settling.isPending}
-        onClick={() => settling.mutate({ ids: held.map(({ id }) => id), wereUsed: false })}
-      >
-        {t('Release all of these', '모두 사용 가능으로 풀기')}
-      </Button>
-    </>
-  );
-}
+import { newId, useRoute } from '@/platform/api';
+import { said, t } from '@/platform/i18n';
+import { DataTable, Loaded, noText, Page, RowButton, statusCell } from '@/ui';
+import { CouponEditor, StockEditor, StoreEditor } from './editors';
+import { HeldCoupons } from './held-coupons';
 
 export default function CouponsPage(): ReactElement {
   const query = useRoute(listCatalogue);
@@ -72,7 +34,7 @@ export default function CouponsPage(): ReactElement {
   const actions = (
     <>
       <Button
-        variant="default"
+        variant={storeId ? 'default' : 'filled'}
         onClick={() =>
           setEditor(<StoreEditor store={{ id: newId(), name: '', status: 'published' }} onClose={close} />)
         }
@@ -100,10 +62,10 @@ export default function CouponsPage(): ReactElement {
               columns={{
                 [t('Item', '상품')]: (row) => said(row.item),
                 [t('Store', '매장')]: (row) => stores[row.storeId],
-                [t('Points', '포인트')]: (row) => formatNumber(row.cost),
-                [t('Paid to the store', '정산 단가')]: (row) => formatNumber(row.cashCents / 100),
-                [t('Stock', '재고')]: (row) => formatNumber(row.stock),
-                [t('Status', '상태')]: (row) => statusNames[row.status],
+                [t('Points', '포인트')]: (row) => row.cost,
+                [t('Paid to the store', '정산 단가')]: (row) => row.cashCents / 100,
+                [t('Stock', '재고')]: (row) => row.stock,
+                [t('Status', '상태')]: (row) => statusCell(row.status),
               }}
               actions={(coupon) => (
                 <>
@@ -127,7 +89,7 @@ export default function CouponsPage(): ReactElement {
               empty={t('No stores yet.', '아직 매장이 없어요.')}
               columns={{
                 [t('Name', '이름')]: (row) => row.name,
-                [t('Status', '상태')]: (row) => statusNames[row.status],
+                [t('Status', '상태')]: (row) => statusCell(row.status),
               }}
               actions={(store) => (
                 <RowButton onClick={() => setEditor(<StoreEditor store={store} onClose={close} />)} />

@@ -1,10 +1,11 @@
 import type { RouteReply } from '@campus/contract';
 import { changeStock, saveCoupon, saveStore, type listCatalogue } from '@campus/contract/coupons';
-import { NumberInput, Text, TextInput } from '@mantine/core';
+import { Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import * as z from 'zod';
 import { api, newId } from '@/platform/api';
 import { said, t } from '@/platform/i18n';
-import { Bilingual, Choice, Editor, Fields, Panel, StatusField } from '@/ui';
+import { Bilingual, Choice, Editor, Fields, NumberField, Panel } from '@/ui';
 
 export type Catalogue = RouteReply<typeof listCatalogue>;
 export type Store = Catalogue['stores'][number];
@@ -22,14 +23,17 @@ export const StoreEditor = ({ store, onClose }: { store: Store } & Closes): Reac
     save={(body) => api(saveStore, { params: store, body })}
     onClose={onClose}
   >
-    {(form) => (
-      <>
-        <TextInput label={t('Name', '이름')} {...form.getInputProps('name')} />
-        <StatusField {...form.getInputProps('status')} />
-      </>
-    )}
+    {(form) => <TextInput label={t('Name', '이름')} {...form.getInputProps('name')} />}
   </Editor>
 );
+
+const couponForm = saveCoupon.body.omit({ cashCents: true }).extend({
+  firstStock: saveCoupon.body.shape.firstStock.unwrap(),
+  price: z
+    .number()
+    .min(0)
+    .max((saveCoupon.body.shape.cashCents.maxValue ?? 0) / 100),
+});
 
 export function CouponEditor({
   coupon,
@@ -37,9 +41,14 @@ export function CouponEditor({
   stores,
   onClose,
 }: { coupon: Coupon; isNew: boolean; stores: Record<string, string> } & Closes): ReactElement {
-  const initial = { ...coupon, firstStock: coupon.stock };
-  const preview = ({ item, cost, storeId, firstStock }: typeof initial): ReactElement => (
-    <Panel title={said(item)}>
+  // An issued coupon keeps its price, so a new one has no default to overlook.
+  const initial = {
+    ...coupon,
+    price: isNew ? undefined : coupon.cashCents / 100,
+    firstStock: isNew ? undefined : coupon.stock,
+  };
+  const preview = ({ item, cost = 0, storeId, firstStock = 0 }: typeof initial): ReactElement => (
+    <Panel title={said(item) || t('Item', '상품')}>
       <Text c="dimmed">
         {t(
           `${cost} points · ${stores[storeId]} · ${firstStock} left`,
@@ -52,11 +61,11 @@ export function CouponEditor({
     <Editor
       title={t('Coupon', '쿠폰')}
       initial={initial}
-      schema={saveCoupon.body}
-      save={(body) =>
+      schema={couponForm}
+      save={({ price, ...body }) =>
         api(saveCoupon, {
           params: { id: coupon.id },
-          body: { ...body, firstStock: isNew ? body.firstStock : 0 },
+          body: { ...body, cashCents: Math.round(price * 100), firstStock: isNew ? body.firstStock : 0 },
         })
       }
       preview={preview}
@@ -67,34 +76,16 @@ export function CouponEditor({
           <Choice label={t('Store', '매장')} options={stores} {...form.getInputProps('storeId')} />
           <Bilingual label={t('Item', '상품')} {...form.getInputProps('item')} />
           <Fields>
-            <NumberInput
-              hideControls
-              label={t('Cost in points', '필요 포인트')}
-              {...form.getInputProps('cost')}
-            />
-            <NumberInput
-              hideControls
-              decimalScale={2}
-              thousandSeparator=","
-              label={t('Paid to the store', '매장 정산 단가')}
-              defaultValue={coupon.cashCents / 100}
-              error={form.errors.cashCents}
-              onChange={(price) => form.setFieldValue('cashCents', Math.round(Number(price) * 100))}
-            />
-            <NumberInput
-              hideControls
+            <NumberField label={t('Cost in points', '필요 포인트')} {...form.getInputProps('cost')} />
+            <NumberField label={t('Paid to the store', '매장 정산 단가')} {...form.getInputProps('price')} />
+            <NumberField
               label={t('Valid for (days)', '유효 기간(일)')}
               {...form.getInputProps('validDays')}
             />
             {isNew && (
-              <NumberInput
-                hideControls
-                label={t('First stock', '처음 재고')}
-                {...form.getInputProps('firstStock')}
-              />
+              <NumberField label={t('First stock', '처음 재고')} {...form.getInputProps('firstStock')} />
             )}
           </Fields>
-          <StatusField {...form.getInputProps('status')} />
         </>
       )}
     </Editor>
@@ -106,14 +97,14 @@ export function StockEditor({ coupon, onClose }: { coupon: Coupon } & Closes): R
   return (
     <Editor
       title={said(coupon.item)}
-      initial={{ requestId, delta: '' }}
+      initial={{ requestId, delta: undefined }}
       schema={changeStock.body}
       save={(body) => api(changeStock, { params: { id: coupon.id }, body })}
       onClose={onClose}
     >
       {(form) => (
-        <NumberInput
-          hideControls
+        <NumberField
+          inputMode="text"
           label={t('Add to the stock', '재고에 더할 수량')}
           description={t(
             `Now ${coupon.stock}. A negative number removes.`,

@@ -2,10 +2,10 @@ import { routeUrl } from '@campus/contract';
 import { getCampus } from '@campus/contract/campus';
 import { downloadStatement, listStatements } from '@campus/contract/coupons';
 import { addDays, dayInZone } from '@campus/domain/time';
-import { Anchor } from '@mantine/core';
+import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { useRoute } from '@/platform/api';
-import { formatNumber, t } from '@/platform/i18n';
+import { formatMonth, t } from '@/platform/i18n';
 import { Choice, DataTable, Loaded, Page } from '@/ui';
 
 const MONTHS_OFFERED = 36;
@@ -19,7 +19,7 @@ function Statements({ thisMonth }: { thisMonth: string }): ReactElement {
       <Choice
         maw={200}
         label={t('Month', '월')}
-        options={Object.fromEntries(months.map((one) => [one, one]))}
+        options={Object.fromEntries(months.map((one) => [one, formatMonth(one)]))}
         value={month}
         onChange={({ target }) => setMonth(target.value)}
       />
@@ -27,16 +27,25 @@ function Statements({ thisMonth }: { thisMonth: string }): ReactElement {
         {({ statements }) => (
           <DataTable
             rows={statements}
-            empty={t('No stores yet.', '아직 매장이 없어요.')}
+            empty={t(
+              'No stores yet. Add one under Stores and coupons.',
+              '아직 매장이 없어요. 매장과 쿠폰에서 추가해 보세요.',
+            )}
             columns={{
               [t('Store', '매장')]: (row) => row.name,
-              [t('Coupons used', '사용된 쿠폰')]: (row) => formatNumber(row.used),
-              [t('Amount owed', '정산 금액')]: (row) => formatNumber(row.cashCents / 100),
+              [t('Coupons used', '사용된 쿠폰')]: (row) => row.used,
+              [t('Amount owed', '정산 금액')]: (row) => row.cashCents / 100,
             }}
             actions={({ id }) => (
-              <Anchor download href={routeUrl(downloadStatement, { params: { id }, query: { month } })}>
+              <Button
+                component="a"
+                variant="subtle"
+                px="xs"
+                download
+                href={routeUrl(downloadStatement, { params: { id }, query: { month } })}
+              >
                 {t('Download CSV', 'CSV 내려받기')}
-              </Anchor>
+              </Button>
             )}
           />
         )}

@@ -7,12 +7,15 @@ import { Paper, SimpleGrid, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { useRoute } from '@/platform/api';
 import { formatNumber, said, t } from '@/platform/i18n';
-import { DataTable, Loaded, Page, Panel } from '@/ui';
+import { DataTable, figureCell, Loaded, Page, Panel, type Cell } from '@/ui';
+import { FirstSteps } from './first-steps';
 
 type Dashboard = RouteReply<typeof getDashboard>;
 
 const shown = (figure: number | null): string =>
   figure === null ? t('Hidden', '비공개') : formatNumber(figure);
+
+const cellOf = (figure: number | null): Cell => figure ?? figureCell(0, shown(figure));
 
 const plots = {
   recording: t('Members who logged a record', '기록을 남긴 구성원'),
@@ -33,7 +36,7 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
           <Text c="dimmed" size="sm">
             {label}
           </Text>
-          <Text fz={32} fw={600}>
+          <Text fz={28} fw={600}>
             {shown(figure)}
           </Text>
         </Paper>
@@ -42,22 +45,36 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
     <SimpleGrid cols={{ base: 1, md: 2 }}>
       {Object.entries(plots).map(([name, label]) => (
         <Panel key={name} title={label}>
-          <BarChart
-            h={180}
-            data={days}
-            dataKey="day"
-            series={[{ name, label, color: 'var(--action)' }]}
-            tickLine="none"
-            xAxisProps={{ tickFormatter: (day: string) => day.slice(5), minTickGap: 24 }}
-            barChartProps={{ title: label }}
-          />
+          {days.some((day) => day[name as keyof typeof plots]) ? (
+            <BarChart
+              h={180}
+              strokeDasharray="0"
+              gridColor="var(--line)"
+              textColor="var(--muted)"
+              valueFormatter={formatNumber}
+              yAxisProps={{ tickCount: 3, width: 52, allowDecimals: false }}
+              data={days}
+              dataKey="day"
+              series={[{ name, label, color: 'var(--action)' }]}
+              tickLine="none"
+              xAxisProps={{ tickFormatter: (day: string) => day.slice(5), minTickGap: 24 }}
+              barChartProps={{ title: label }}
+            />
+          ) : (
+            <Text c="dimmed">
+              {t(
+                `Shown once ${SMALLEST_REPORTED_GROUP} members take part in a day.`,
+                `하루에 ${SMALLEST_REPORTED_GROUP}명 이상 참여하면 표시돼요.`,
+              )}
+            </Text>
+          )}
         </Panel>
       ))}
     </SimpleGrid>
   </>
 );
 
-export default function DashboardPage(): ReactElement {
+export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const dashboard = useRoute(getDashboard);
   const open =
     useRoute(listMissions).data?.missions.filter(({ status, paid }) => status === 'published' && !paid) ?? [];
@@ -73,6 +90,7 @@ export default function DashboardPage(): ReactElement {
       <Loaded query={dashboard}>
         {(data) => (
           <>
+            <FirstSteps isAdmin={isAdmin} />
             <Figures {...data} />
             <DataTable
               title={t('Open missions', '진행 중이거나 예정된 미션')}
@@ -81,26 +99,26 @@ export default function DashboardPage(): ReactElement {
               columns={{
                 [t('Mission', '미션')]: ({ mission }) => said(mission.title),
                 [t('Participants', '참여자')]: ({ participants }) =>
-                  participants === undefined ? `< ${few}` : formatNumber(participants),
+                  participants ?? figureCell(0, `< ${few}`),
                 [t('Most points, with these', '현재 참여자 기준 최대 포인트')]: ({
                   mission,
                   participants = few - 1,
-                }) => formatNumber(mission.maxPoints * participants),
+                }) => mission.maxPoints * participants,
                 [t('Most points, if all join', '전원 참여 시 최대 포인트')]: ({ mission }) =>
-                  formatNumber(mission.maxPoints * (data.members ?? few - 1)),
+                  mission.maxPoints * (data.members ?? few - 1),
               }}
             />
             <details>
               <summary>{t('The plots as a table', '그래프를 표로 보기')}</summary>
               <DataTable
                 rows={data.days}
-                empty=""
+
                 columns={{
                   [t('Day', '날짜')]: ({ day }) => day,
                   ...Object.fromEntries(
                     Object.entries(plots).map(([name, label]) => [
                       label,
-                      (day: Dashboard['days'][number]) => shown(day[name as keyof typeof plots]),
+                      (day: Dashboard['days'][number]) => cellOf(day[name as keyof typeof plots]),
                     ]),
                   ),
                 }}

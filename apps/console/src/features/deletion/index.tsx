@@ -1,12 +1,11 @@
-import { emptyReply } from '@campus/contract';
 import { completeDeletion, listDeletions, retireAddress } from '@campus/contract/deletion';
-import { Button, Text, TextInput } from '@mantine/core';
+import { Button, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
-import { formatMoment, t } from '@/platform/i18n';
-import { DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
+import { t } from '@/platform/i18n';
+import { Confirmation, DataTable, Editor, Loaded, momentCell, Page, RowButton } from '@/ui';
 
-export default function DeletionsPage(): ReactElement {
+export default function DeletionsPage({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const [completing, setCompleting] = useState<string>();
   const [retiring, setRetiring] = useState(false);
   const [complete, retire] = [t('Complete now', '지금 삭제'), t('Retire an address', '주소 폐기')];
@@ -18,9 +17,11 @@ export default function DeletionsPage(): ReactElement {
         '요청은 기한이 되면 자동으로 처리돼요. 그 전에는 구성원이 취소할 수 있어요.',
       )}
       actions={
-        <Button variant="default" onClick={() => setRetiring(true)}>
-          {retire}
-        </Button>
+        isAdmin && (
+          <Button variant="default" onClick={() => setRetiring(true)}>
+            {retire}
+          </Button>
+        )
       }
     >
       <Loaded query={useRoute(listDeletions)}>
@@ -30,9 +31,9 @@ export default function DeletionsPage(): ReactElement {
             empty={t('Nobody has asked for deletion.', '삭제 요청이 없어요.')}
             columns={{
               [t('Account', '계정')]: (row) => row.id,
-              [t('Requested', '요청')]: (row) => formatMoment(row.requestedAt),
-              [t('Due', '기한')]: (row) => formatMoment(row.dueAt),
-              [t('Done', '완료')]: (row) => (row.purgedAt ? formatMoment(row.purgedAt) : '–'),
+              [t('Requested', '요청')]: (row) => momentCell(row.requestedAt),
+              [t('Due', '기한')]: (row) => momentCell(row.dueAt),
+              [t('Done', '완료')]: (row) => (row.purgedAt ? momentCell(row.purgedAt) : '–'),
             }}
             actions={({ id, purgedAt }) =>
               !purgedAt && <RowButton label={complete} onClick={() => setCompleting(id)} />
@@ -41,23 +42,16 @@ export default function DeletionsPage(): ReactElement {
         )}
       </Loaded>
       {completing && (
-        <Editor
+        <Confirmation
           title={complete}
           label={t('Delete for good', '영구 삭제')}
-          initial={{}}
-          schema={emptyReply}
+          warning={t(
+            'All of this member’s data is removed at once. This cannot be undone.',
+            '이 구성원의 모든 데이터가 바로 삭제되며 되돌릴 수 없어요.',
+          )}
           save={() => api(completeDeletion, { params: { id: completing } })}
           onClose={() => setCompleting(undefined)}
-        >
-          {() => (
-            <Text>
-              {t(
-                'All of this member’s data is removed at once. This cannot be undone.',
-                '이 구성원의 모든 데이터가 바로 삭제되며 되돌릴 수 없어요.',
-              )}
-            </Text>
-          )}
-        </Editor>
+        />
       )}
       {retiring && (
         <Editor
@@ -73,8 +67,8 @@ export default function DeletionsPage(): ReactElement {
               type="email"
               label={t('Address', '주소')}
               description={t(
-                'For admins. Its account is signed out and deleted, and the address’s next holder starts afresh.',
-                '관리자 전용이에요. 기존 계정은 로그아웃 후 삭제되고, 다음 사용자는 새로 시작해요.',
+                'Its account is signed out and deleted, and the address’s next holder starts afresh.',
+                '기존 계정은 로그아웃 후 삭제되고, 다음 사용자는 새로 시작해요.',
               )}
               {...form.getInputProps('email')}
             />

@@ -1,32 +1,42 @@
 import { listFoods, saveFood } from '@campus/contract/foods';
 import { withCampusFoods } from '@campus/domain/food-catalogue';
-import { nutrients, type Food } from '@campus/domain/foods';
-import { Button, Checkbox, FileButton, NumberInput, TagsInput, Text, TextInput } from '@mantine/core';
-import { useState, type ReactElement } from 'react';
+import { categoryOfKind, foodKindSchema, nutrients, type Food } from '@campus/domain/foods';
+import { Button, Checkbox, FileButton, TagsInput, Text, TextInput } from '@mantine/core';
+import { useMemo, useState, type ReactElement } from 'react';
 import { api, newId, useRoute } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { Bilingual, Choice, DataTable, Editor, Fields, Loaded, noText, Page, RowButton } from '@/ui';
+import {
+  badgeCell,
+  Bilingual,
+  Choice,
+  DataTable,
+  Editor,
+  Fields,
+  Loaded,
+  noText,
+  NumberField,
+  Page,
+  RowButton,
+} from '@/ui';
 import { MenuImport } from './menu-import';
-import { fieldNames, foodColumns } from './names';
+import { fieldNames, foodColumns, kindNames } from './names';
 
-const blank = (): Food => ({
+type Draft = Omit<Food, 'portionG' | (typeof nutrients)[number]>;
+
+// Figures start blank, since unknown is not zero.
+const blank = (): Draft => ({
   id: `campus:${newId()}`,
   name: '',
   category: 'main',
   aliases: [],
   portion: noText,
-  portionG: 100,
-  carbsG: 0,
-  sugarG: 0,
-  fiberG: 0,
-  proteinG: 0,
-  fatG: 0,
+
   gi: 55,
   giEstimate: 'the campus',
   source: 'Campus',
 });
 
-const FoodEditor = ({ food, onClose }: { food: Food; onClose: () => void }): ReactElement => (
+const FoodEditor = ({ food, onClose }: { food: Draft; onClose: () => void }): ReactElement => (
   <Editor
     title={t('Food', '음식')}
     initial={food}
@@ -52,8 +62,17 @@ const FoodEditor = ({ food, onClose }: { food: Food; onClose: () => void }): Rea
             }}
             {...form.getInputProps('category')}
           />
-          <TagsInput label={t('Other names', '다른 이름')} {...form.getInputProps('aliases')} />
+          <Choice
+            label={t('Kind, for swap suggestions', '종류(바꿔 먹기 추천용)')}
+            options={{ '': t('None', '없음'), ...kindNames }}
+            value={form.values.kind ?? ''}
+            onChange={({ target }) => {
+              const kind = foodKindSchema.safeParse(target.value).data;
+              form.setValues({ kind, ...(kind && { category: categoryOfKind(kind) }) });
+            }}
+          />
         </Fields>
+        <TagsInput label={t('Other names', '다른 이름')} {...form.getInputProps('aliases')} />
         <Bilingual label={fieldNames.portion} {...form.getInputProps('portion')} />
         <Text c="dimmed" size="sm">
           {t(
@@ -63,7 +82,7 @@ const FoodEditor = ({ food, onClose }: { food: Food; onClose: () => void }): Rea
         </Text>
         <Fields>
           {(['portionG', ...nutrients, 'gi'] as const).map((name) => (
-            <NumberInput key={name} hideControls label={fieldNames[name]} {...form.getInputProps(name)} />
+            <NumberField key={name} label={fieldNames[name]} {...form.getInputProps(name)} />
           ))}
         </Fields>
         <Checkbox
@@ -84,7 +103,8 @@ const FoodEditor = ({ food, onClose }: { food: Food; onClose: () => void }): Rea
 
 export default function FoodsPage(): ReactElement {
   const query = useRoute(listFoods);
-  const [editing, setEditing] = useState<Food>();
+  const catalogue = useMemo(() => withCampusFoods(query.data?.foods ?? []).reverse(), [query.data]);
+  const [editing, setEditing] = useState<Draft>();
   const [menu, setMenu] = useState<File | null>(null);
   const actions = !menu && (
     <>
@@ -108,13 +128,18 @@ export default function FoodsPage(): ReactElement {
         <MenuImport file={menu} onClose={() => setMenu(null)} />
       ) : (
         <Loaded query={query}>
-          {({ foods }) => (
+          {() => (
             <DataTable
-              rows={withCampusFoods(foods).reverse()}
-              empty=""
+              rows={catalogue}
+
               columns={{
                 ...foodColumns,
-                [t('Source', '출처')]: (food) => (food.archived ? t('Archived', '보관됨') : food.source),
+                [t('Source', '출처')]: (food) =>
+                  food.archived
+                    ? badgeCell(t('Archived', '보관됨'))
+                    : /^(Menu|Campus)/.test(food.source)
+                      ? t('Campus', '캠퍼스')
+                      : food.source.split(' ')[0],
               }}
               actions={(food) => <RowButton onClick={() => setEditing(food)} />}
             />

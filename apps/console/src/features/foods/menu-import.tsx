@@ -23,12 +23,32 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
   const accepted = formatNumber(preview.data?.accepted ?? 0);
   return (
     <>
+      <Failure error={storing.error} />
+      <Group gap="xs">
+        {!preview.error && (
+          <Button
+            disabled={!preview.data?.accepted || preview.isFetching}
+            loading={storing.isPending}
+            onClick={() => storing.mutate(undefined, { onSuccess: onClose })}
+          >
+            {t(`Import ${accepted} ${accepted === '1' ? 'food' : 'foods'}`, `${accepted}개 가져오기`)}
+          </Button>
+        )}
+        <Button variant="default" onClick={onClose}>
+          {t('Cancel', '취소')}
+        </Button>
+      </Group>
       <Loaded query={preview}>
         {({ headings, choices, sample, errors, refused }) => {
           const columns = choices.columns.split(',');
           const options = {
             '-1': t('Not in the file', '파일에 없음'),
-            ...Object.fromEntries(headings.entries()),
+            ...Object.fromEntries(
+              headings.map((heading, index) => [
+                index,
+                heading || t(`Column ${index + 1}`, `${index + 1}열`),
+              ]),
+            ),
           };
           return (
             <>
@@ -82,7 +102,7 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
                 <DataTable
                   title={t(`Refused rows: ${formatNumber(refused)}`, `제외된 행: ${formatNumber(refused)}`)}
                   rows={errors}
-                  empty=""
+
                   columns={{
                     [t('Row', '행')]: (row) => String(row.row),
                     [fieldNames.name]: (row) => row.name,
@@ -95,19 +115,6 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
           );
         }}
       </Loaded>
-      <Failure error={storing.error} />
-      <Group>
-        <Button
-          disabled={!preview.data?.accepted || preview.isFetching}
-          loading={storing.isPending}
-          onClick={() => storing.mutate(undefined, { onSuccess: onClose })}
-        >
-          {t(`Import ${accepted} foods`, `${accepted}개 가져오기`)}
-        </Button>
-        <Button variant="default" onClick={onClose}>
-          {t('Cancel', '취소')}
-        </Button>
-      </Group>
     </>
   );
 }

@@ -1,11 +1,11 @@
-import { addStarterLessons, listLessons, type ManagedLesson } from '@campus/contract/lessons';
+import { addStarterLessons, listLessons, saveLesson, type ManagedLesson } from '@campus/contract/lessons';
 import { interestNames } from '@campus/domain/accounts';
 import type { AuthoredLesson } from '@campus/domain/lessons';
 import { Button, Group, Text } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
-import { api, newId, useChange, useRoute } from '@/platform/api';
+import { api, newId, showFailure, useChange, useRoute } from '@/platform/api';
 import { said, t } from '@/platform/i18n';
-import { DataTable, Failure, Loaded, noText, Page, Panel, RowButton, statusNames } from '@/ui';
+import { DataTable, Failure, Loaded, noText, Page, Panel, RowButton, statusCell } from '@/ui';
 import { LessonEditor } from './lesson-editor';
 
 const blank: AuthoredLesson = {
@@ -18,6 +18,11 @@ const blank: AuthoredLesson = {
 
 export default function LessonsPage(): ReactElement {
   const [editing, setEditing] = useState<ManagedLesson>();
+  const publishing = useChange(
+    ({ id, lesson }: ManagedLesson) =>
+      api(saveLesson, { params: { id }, body: { lesson, status: 'published' } }),
+    t('Published', '게시했어요'),
+  );
   const adding = useChange((status: 'draft' | 'published') => api(addStarterLessons, { body: { status } }));
   return (
     <Page
@@ -62,9 +67,19 @@ export default function LessonsPage(): ReactElement {
                 [t('Groups', '관심 분야')]: ({ lesson }) =>
                   lesson.interestGroups.map((group) => said(interestNames[group])).join(', '),
                 [t('Points', '포인트')]: ({ lesson }) => lesson.points,
-                [t('Status', '상태')]: ({ status }) => statusNames[status],
+                [t('Status', '상태')]: ({ status }) => statusCell(status),
               }}
-              actions={(row) => <RowButton onClick={() => setEditing(row)} />}
+              actions={(row) => (
+                <>
+                  {row.status === 'draft' && (
+                    <RowButton
+                      label={t('Publish', '게시')}
+                      onClick={() => publishing.mutate(row, { onError: showFailure })}
+                    />
+                  )}
+                  <RowButton onClick={() => setEditing(row)} />
+                </>
+              )}
             />
           </>
         )}

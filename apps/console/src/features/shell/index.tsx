@@ -1,51 +1,43 @@
 import { getStaffSelf } from '@campus/contract/staff';
-import { AppShell, Burger, Group, NavLink, Text } from '@mantine/core';
-import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
+import { Anchor, AppShell, Burger, Group, NavLink, Stack, Text } from '@mantine/core';
+import { useRef, useState, type ReactElement } from 'react';
 import { BrowserRouter, Link, Navigate, Route, Routes, useLocation } from 'react-router';
-import { loadCouponsPage, loadStatementsPage } from '@/features/coupons';
-import { loadAuditPage, loadStaffPage, SecondFactor, SignedIn, SignOutButton } from '@/features/staff';
+import { SecondFactor, SignedIn, SignOutButton } from '@/features/staff';
 import { t } from '@/platform/i18n';
-import { LanguageSwitch } from '@/ui';
-
-const page = (
-  path: string,
-  label: string,
-  load: () => Promise<{ default: ComponentType }>,
-  forAdmins = false,
-) => ({ path, label, Content: lazy(load), forAdmins });
-
-const pages = [
-  page('/', t('Dashboard', '대시보드'), () => import('@/features/dashboard')),
-  page('/missions', t('Missions', '미션'), () => import('@/features/missions')),
-  page('/lessons', t('Lessons', '학습'), () => import('@/features/lessons')),
-  page('/coupons', t('Stores and coupons', '매장과 쿠폰'), loadCouponsPage),
-  page('/statements', t('Statements', '정산'), loadStatementsPage),
-  page('/foods', t('Foods', '음식'), () => import('@/features/foods')),
-  page('/adjustments', t('Adjust points', '포인트 조정'), () => import('@/features/adjustments')),
-  page('/deletions', t('Deletions', '삭제 요청'), () => import('@/features/deletion')),
-  page('/settings', t('Campus settings', '캠퍼스 설정'), () => import('@/features/campus')),
-  page('/ranges', t('Reference ranges', '참고 범위'), () => import('@/features/checkups')),
-  page('/staff', t('Staff', '담당자'), loadStaffPage, true),
-  page('/audit', t('Audit log', '감사 기록'), loadAuditPage, true),
-  page('/status', t('System status', '시스템 상태'), () => import('@/features/operations'), true),
-];
+import { Icon, LanguageSwitch } from '@/ui';
+import { PageBoundary } from './page-boundary';
+import { pagesFor } from './pages';
 
 function Shell({ email, isAdmin }: { email: string; isAdmin: boolean }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const main = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
-  const allowed = pages.filter(({ forAdmins }) => isAdmin || !forAdmins);
+  const groups = pagesFor(isAdmin);
+  const enterPage = (): void => {
+    setIsOpen(false);
+    main.current?.focus({ preventScroll: true });
+    scrollTo(0, 0);
+  };
   return (
     <AppShell
-      padding="lg"
+      padding={{ base: 'md', sm: 'lg' }}
       header={{ height: 56 }}
-      navbar={{ width: 220, breakpoint: 'sm', collapsed: { mobile: !isOpen } }}
+      navbar={{ width: 232, breakpoint: 'sm', collapsed: { mobile: !isOpen } }}
     >
       <AppShell.Header>
         <Group h="100%" px="md" wrap="nowrap">
+          <Anchor component="button" className="skip-link" onClick={enterPage}>
+            {t('Skip to the page', '본문으로 건너뛰기')}
+          </Anchor>
           <Burger
             hiddenFrom="sm"
             size="sm"
+            w={44}
+            h={44}
+            p={13}
+            ml={-12}
             aria-label={t('Menu', '메뉴')}
+            aria-expanded={isOpen}
             opened={isOpen}
             onClick={() => setIsOpen(!isOpen)}
           />
@@ -57,32 +49,43 @@ function Shell({ email, isAdmin }: { email: string; isAdmin: boolean }): ReactEl
           </Text>
         </Group>
       </AppShell.Header>
-      <AppShell.Navbar p="xs" style={{ overflowY: 'auto' }}>
-        {allowed.map(({ path, label }) => (
-          <NavLink
-            key={path}
-            component={Link}
-            to={path}
-            label={label}
-            active={pathname === path}
-            onClick={() => setIsOpen(false)}
-            style={{ borderRadius: 8, flexShrink: 0 }}
-          />
+      <AppShell.Navbar p="xs" visibleFrom={isOpen ? undefined : 'sm'} style={{ overflowY: 'auto' }}>
+        {groups.map((group, index) => (
+          <Stack key={index} gap={0} pb={6} mb={6} style={{ borderBottom: '1px solid var(--line)' }}>
+            {group.map(({ path, icon, label }) => (
+              <NavLink
+                key={path}
+                component={Link}
+                to={path}
+                label={label}
+                leftSection={<Icon of={icon} />}
+                active={pathname === path}
+                aria-current={pathname === path ? 'page' : undefined}
+                onClick={enterPage}
+              />
+            ))}
+          </Stack>
         ))}
-        <Group mt="auto" gap={0}>
+        <Group mt="auto" gap={0} justify="space-between">
           <LanguageSwitch />
           <SignOutButton page="console" />
         </Group>
       </AppShell.Navbar>
-      <AppShell.Main>
-        <Suspense>
-          <Routes>
-            {allowed.map(({ path, Content }) => (
-              <Route key={path} path={path} element={<Content />} />
-            ))}
-            <Route path="*" element={<Navigate to="/" replace />} />
-          </Routes>
-        </Suspense>
+      <AppShell.Main ref={main} tabIndex={-1}>
+        <Routes>
+          {groups.flat().map(({ path, label, Content }) => (
+            <Route
+              key={path}
+              path={path}
+              element={
+                <PageBoundary key={path} title={label}>
+                  <Content isAdmin={isAdmin} />
+                </PageBoundary>
+              }
+            />
+          ))}
+          <Route path="*" element={<Navigate to="/" replace />} />
+        </Routes>
       </AppShell.Main>
     </AppShell>
   );
@@ -91,7 +94,7 @@ function Shell({ email, isAdmin }: { email: string; isAdmin: boolean }): ReactEl
 export const Console = (): ReactElement => (
   <SignedIn page="console" route={getStaffSelf}>
     {(self) => (
-      <SecondFactor {...self}>
+      <SecondFactor key={self.email} {...self}>
         <BrowserRouter basename="/console">
           <Shell email={self.email} isAdmin={self.role === 'admin'} />
         </BrowserRouter>

@@ -1,21 +1,24 @@
-import { listAudit } from '@campus/contract/staff';
+import { listAudit, listStaff } from '@campus/contract/staff';
 import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { useRoute } from '@/platform/api';
-import { formatMoment, t } from '@/platform/i18n';
-import { DataTable, Loaded, Page } from '@/ui';
+import { t } from '@/platform/i18n';
+import { DataTable, Loaded, momentCell, Page } from '@/ui';
+import { actionNames, detailText } from './audit-words';
 
 export default function AuditPage(): ReactElement {
   const [before, setBefore] = useState<string>();
   const query = useRoute(listAudit, { query: { before } });
-  const actions = (
+  const addresses = new Map(useRoute(listStaff).data?.staff.map(({ id, email }) => [id, email]));
+  const hasOlder = query.data?.entries.length === 200;
+  const actions = (hasOlder || before) && (
     <>
       <Button variant="default" disabled={!before} onClick={() => setBefore(undefined)}>
         {t('Newest', '최신')}
       </Button>
       <Button
         variant="default"
-        disabled={query.data?.entries.length !== 200}
+        disabled={!hasOlder}
         onClick={() => setBefore(query.data?.entries.at(-1)?.id)}
       >
         {t('Older', '이전')}
@@ -37,11 +40,11 @@ export default function AuditPage(): ReactElement {
             rows={entries}
             empty={t('No entries.', '기록이 없어요.')}
             columns={{
-              [t('When', '시각')]: (entry) => formatMoment(entry.at),
+              [t('When', '시각')]: (entry) => momentCell(entry.at),
               [t('Who', '담당자')]: (entry) => entry.staff || t('Command line', '명령줄'),
-              [t('What', '작업')]: (entry) => entry.action,
-              [t('Subject', '대상')]: (entry) => entry.subject,
-              [t('Detail', '내용')]: (entry) => entry.detail,
+              [t('What', '작업')]: (entry) => actionNames[entry.action] ?? entry.action,
+              [t('Subject', '대상')]: (entry) => addresses.get(entry.subject) ?? entry.subject,
+              [t('Detail', '내용')]: (entry) => detailText(entry.detail),
             }}
           />
         )}

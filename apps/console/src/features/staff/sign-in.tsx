@@ -2,8 +2,8 @@ import { errorCode, type Route, type RouteReply } from '@campus/contract';
 import { requestStaffMail, signInStaff, signOutStaff } from '@campus/contract/staff';
 import { Button, Container, Stack, Text, TextInput } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { api, useChange } from '@/platform/api';
+import { Activity, useState, type ReactElement, type ReactNode } from 'react';
+import { api, showFailure, useChange } from '@/platform/api';
 import { language, t } from '@/platform/i18n';
 import { Failure, LanguageSwitch, Loaded, Page, Panel } from '@/ui';
 
@@ -19,6 +19,9 @@ export const Gate = ({
   children: ReactNode;
 }): ReactElement => (
   <Container component="main" size={460} py="xl">
+    <Text fw={600} c="var(--action)" mb="xs">
+      Campus Health
+    </Text>
     <Page title={title} actions={<LanguageSwitch />}>
       <Panel>
         <form
@@ -58,7 +61,9 @@ function SignIn({ page }: { page: StaffPage }): ReactElement {
           size="md"
           type="email"
           autoComplete="email"
+          autoFocus
           required
+          withAsterisk={false}
           label={t('E-mail address', '이메일 주소')}
           value={email}
           onChange={(event) => setEmail(event.target.value)}
@@ -75,6 +80,8 @@ function SignIn({ page }: { page: StaffPage }): ReactElement {
           <TextInput
             size="md"
             autoFocus
+            required
+            withAsterisk={false}
             inputMode="numeric"
             autoComplete="one-time-code"
             label={t('Code', '코드')}
@@ -88,7 +95,14 @@ function SignIn({ page }: { page: StaffPage }): ReactElement {
         {hasProof ? t('Sign in', '로그인') : t('Send me a code', '코드 받기')}
       </Button>
       {mailing.isSuccess && (
-        <Button variant="subtle" onClick={() => mailing.reset()}>
+        <Button
+          variant="subtle"
+          onClick={() => {
+            mailing.reset();
+            signingIn.reset();
+            setCode('');
+          }}
+        >
           {t('Change address or send again', '주소 변경 또는 다시 받기')}
         </Button>
       )}
@@ -114,8 +128,21 @@ export function SignedIn<R extends Route>({
         errorCode(error) === 'signed_out' ? null : Promise.reject(error),
       ),
   });
+  // Hidden and not unmounted, so that a form outlives a sign-in that ends while it is being filled in.
+  const [last, setLast] = useState(query.data);
+  if (query.data && query.data !== last) setLast(query.data);
   return (
-    <Loaded query={query}>{(reply) => (reply === null ? <SignIn page={page} /> : children(reply))}</Loaded>
+    <>
+      {query.data === null && <SignIn page={page} />}
+      {query.data === undefined && (
+        <Container component="main" size={460} py="xl">
+          <Page title="Campus Health">
+            <Loaded query={query}>{() => null}</Loaded>
+          </Page>
+        </Container>
+      )}
+      {last && <Activity mode={query.data ? 'visible' : 'hidden'}>{children(last)}</Activity>}
+    </>
   );
 }
 
@@ -123,6 +150,7 @@ export function SignOutButton({ page }: { page: StaffPage }): ReactElement {
   const signingOut = useMutation({
     mutationFn: () => api(signOutStaff, { body: { page } }),
     onSuccess: () => location.reload(),
+    onError: showFailure,
   });
   return (
     <Button variant="subtle" onClick={() => signingOut.mutate()}>

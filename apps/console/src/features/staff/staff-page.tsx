@@ -1,17 +1,19 @@
 import type { RouteRequest } from '@campus/contract';
 import { listCatalogue } from '@campus/contract/coupons';
 import { listStaff, saveStaff } from '@campus/contract/staff';
-import { Button, Checkbox, TextInput } from '@mantine/core';
+import { Button, Checkbox, Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { Choice, DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
+import { badgeCell, Choice, DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
 
 const roles = {
   operator: t('Operator', '운영자'),
   clerk: t('Clerk', '매장 직원'),
   admin: t('Admin', '관리자'),
 };
+
+const signInAt = (role: string): string => `${location.origin}/${role === 'clerk' ? 'store' : 'console'}`;
 
 export default function StaffPage(): ReactElement {
   const stores = Object.fromEntries(
@@ -39,17 +41,17 @@ export default function StaffPage(): ReactElement {
         {({ staff }) => (
           <DataTable
             rows={staff}
-            empty=""
+
             columns={{
               [t('Address', '주소')]: (one) => one.email,
               [t('Role', '역할')]: (one) =>
                 [roles[one.role], stores[one.storeId ?? '']].filter(Boolean).join(', '),
               [t('State', '상태')]: (one) =>
                 one.disabled
-                  ? t('Disabled', '비활성')
+                  ? badgeCell(t('Disabled', '비활성'))
                   : one.hasSecondFactor || one.role === 'clerk'
-                    ? t('Active', '활성')
-                    : t('Has not enrolled yet', '2단계 인증 등록 전'),
+                    ? badgeCell(t('Active', '활성'), 'good')
+                    : badgeCell(t('Has not enrolled yet', '2단계 인증 등록 전')),
             }}
             actions={(one) => (
               <RowButton onClick={() => setEditing({ ...one, storeId: one.storeId ?? firstStore })} />
@@ -75,8 +77,27 @@ export default function StaffPage(): ReactElement {
                 />
               )}
               <Choice label={t('Role', '역할')} options={roles} {...form.getInputProps('role')} />
+              {!editing.email && (
+                <Text c="dimmed" size="sm">
+                  {t(
+                    `No invitation is mailed. Tell them to sign in at ${signInAt(form.values.role)}.`,
+                    `초대 메일은 가지 않아요. ${signInAt(form.values.role)}에서 로그인하라고 알려 주세요.`,
+                  )}
+                </Text>
+              )}
               {form.values.role === 'clerk' && (
-                <Choice label={t('Store', '매장')} options={stores} {...form.getInputProps('storeId')} />
+                <Choice
+                  label={t('Store', '매장')}
+                  options={stores}
+                  description={
+                    !firstStore &&
+                    t(
+                      'Add a store first, under Stores and coupons.',
+                      '매장과 쿠폰에서 매장을 먼저 추가해 주세요.',
+                    )
+                  }
+                  {...form.getInputProps('storeId')}
+                />
               )}
               {editing.email && (
                 <Checkbox
@@ -84,7 +105,7 @@ export default function StaffPage(): ReactElement {
                   {...form.getInputProps('disabled', { type: 'checkbox' })}
                 />
               )}
-              {editing.email && (
+              {editing.email && form.values.role !== 'clerk' && (
                 <Checkbox
                   label={t('Reset the second factor', '2단계 인증 초기화')}
                   {...form.getInputProps('resetSecondFactor', { type: 'checkbox' })}

@@ -23,6 +23,11 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }): ReactEl
       )}
     </Alert>
   ) : (
-    <video ref={video} muted playsInline style={{ width: '100%', borderRadius: 16 }} />
+    <video
+      ref={video}
+      muted
+      playsInline
+      style={{ width: '100%', maxHeight: '40dvh', objectFit: 'cover', borderRadius: 16 }}
+    />
   );
 }
