@@ -1,4 +1,5 @@
 import { giveConsent, OWN_ROW_ID } from '@campus/contract/accounts';
+import { adjustPoints } from '@campus/contract/adjustments';
 import { changeCampusSettings, getCampusSettings } from '@campus/contract/campus';
 import { checkups, getRanges, linkCheckups, saveRanges } from '@campus/contract/checkups';
 import {
@@ -125,4 +126,17 @@ test('a record may lie five minutes ahead, and neither checkups nor answers are 
   await store.put(responses, 'answers', { ...answers, submittedAt: now + 2 * DAY });
   await sync();
   expect((await store.needsAttention()).map(({ id }) => id)).toEqual(['record', 'checkup', 'answers']);
+});
+
+test('an adjustment that is sent again with another amount is refused, not passed off as made', async () => {
+  const campus = await campusForTest();
+  const [{ api }, { email, balance }] = [await campus.staff(), await campus.member()];
+  const adjust = (delta) =>
+    outcome(api(adjustPoints, { body: { requestId: 'r', email, delta, note: 'Prize' } }));
+  expect([await adjust(500), await adjust(50), await adjust(500), await balance()]).toEqual([
+    'ok',
+    'already_adjusted',
+    'ok',
+    500,
+  ]);
 });

@@ -95,6 +95,7 @@ const KOREAN: Record<string, string> = {
   forbidden: '권한이 없어요.',
   signed_out: '다시 로그인해 주세요.',
   own_account: '본인 계정은 직접 바꿀 수 없어요.',
+  already_adjusted: '이 조정은 다른 포인트로 이미 처리됐어요. 새 조정을 시작해 주세요.',
   no_such_member: '그 주소의 구성원이 없어요.',
   not_enough_points: '포인트가 부족해요.',
   store_needed: '매장 직원에게는 매장을 지정해야 해요.',

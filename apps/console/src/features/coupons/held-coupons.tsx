@@ -47,8 +47,8 @@ export function HeldCoupons({ held }: Pick<Catalogue, 'held'>): ReactElement {
                   '쿠폰이 사용 처리되고 매장에 정산돼요. 되돌릴 수 없어요.',
                 )
               : t(
-                  'They can be used again, and those past their date are refunded. This cannot be undone.',
-                  '다시 사용할 수 있게 되고, 기한이 지난 쿠폰은 환불돼요. 되돌릴 수 없어요.',
+                  'They can be used again for at least three days, and are refunded if they then expire. This cannot be undone.',
+                  '최소 3일 동안 다시 사용할 수 있고, 그 뒤에 만료되면 환불돼요. 되돌릴 수 없어요.',
                 )
           }
           save={() => api(settleHeld, { body: settling })}

@@ -11,7 +11,7 @@ import type { Feature } from '../../platform/context.ts';
 import { endpoint } from '../../platform/http/endpoint.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import { asAccount, memberIdOf, readMember } from '../accounts/index.ts';
-import { audited } from '../staff/index.ts';
+import { audit, audited } from '../staff/index.ts';
 import { compactAfterPurges } from './compact.ts';
 import {
   cancel,
@@ -83,10 +83,10 @@ export const deletionFeature: Feature = {
         };
       }),
       endpoint(completeDeletion, async ({ params, caller }) => {
-        if (!(await purge(context, params.id))) throw notFound('pending deletion');
-        return audited(context, caller, { action: 'deletion.complete', subject: params.id }, () =>
-          Promise.resolve(),
-        );
+        const deed = { action: 'deletion.complete', subject: params.id };
+        if (await purge(context, params.id, () => db.write((tx) => audit(context, tx, caller, deed))))
+          return {};
+        throw notFound('pending deletion');
       }),
       endpoint(retireAddress, async ({ body, caller }) => {
         const id = await memberIdOf(db.read, body.email);

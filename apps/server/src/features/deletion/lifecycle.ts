@@ -138,11 +138,17 @@ async function erase(context: Context, memberId: string): Promise<void> {
   await db.scrub();
 }
 
-/** Tells whether a deletion was pending. */
-export async function purge(context: Context, memberId: string): Promise<boolean> {
+/** Tells whether a deletion was pending. `onBegun` runs once it can no longer be cancelled. */
+export async function purge(
+  context: Context,
+  memberId: string,
+  onBegun?: () => Promise<unknown>,
+): Promise<boolean> {
   const began = await pending(context, memberId).set({ purged_at: context.clock.now() }).executeTakeFirst();
-  if (began) await erase(context, memberId);
-  return began !== undefined;
+  if (!began) return false;
+  await onBegun?.();
+  await erase(context, memberId);
+  return true;
 }
 
 /** Purges what is due, and repeats whatever the register says has happened and the database does not show. */

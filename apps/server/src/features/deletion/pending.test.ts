@@ -48,6 +48,8 @@ test('a pending account can only look, download, cancel and leave, until an oper
     await outcome(again.api(getAccount)),
     await outcome(bystander.api(getAccount)),
   ]).toEqual([now, 'signed_out', 'ok']);
+  const log = campus.context.db.read.selectFrom('audit_log').select('subject');
+  expect(await log.where('action', '=', 'deletion.complete').execute()).toEqual([{ subject: id }]);
 });
 
 test('an unproven account gets its whole notice, and only its mailbox can keep it', async () => {
