@@ -5,7 +5,7 @@ import { measurements } from '@campus/contract/records';
 import { LocalStore, STORAGE_FAILED, SyncEngine } from '@campus/sync';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, type TestContext } from 'vitest';
-import { nodeSqliteConnection } from '../platform/database/sqlite.ts';
+import { nodeSqliteConnection } from '../platform/database/sqlite-connection.ts';
 import { addCrowd } from '../testing/crowd.ts';
 import { campusForTest } from '../testing/index.ts';
 import { startPostgres } from '../testing/postgres-server.ts';

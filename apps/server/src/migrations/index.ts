@@ -8,4 +8,5 @@ export { up as m006_imports } from './006-imports.ts';
 export { up as m007_deletion } from './007-deletion.ts';
 export { up as m008_operations } from './008-operations.ts';
 export { up as m009_demo } from './009-demo.ts';
+export { up as m010_totals } from './010-totals.ts';
 export { up as m011_allowances } from './011-allowances.ts';

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 interface Waiting<Input, Output> {
   input: Input;
   resolve(output: Output): void;
@@ -10,8 +8,10 @@ export interface BatchOptions<Input> {
   /** A batch closes once its inputs weigh this much. */
   maxWeight: number;
   weight?(input: Input): number;
-  /** For how many turns of the event loop to wait, as long as each brings more calls. */
-  gatherTurns?: number;
+  /** How many runs may overlap. */
+  atOnce?: number;
+  /** Whether the calls of a failed run try again one by one, so that only the one at fault fails. */
+  retriesAlone?: (error: unknown) => boolean;
 }
 
 /**
@@ -20,39 +20,52 @@ export interface BatchOptions<Input> {
  */
 export function batched<Input, Output>(
   handle: (inputs: Input[]) => Promise<Output[]>,
-  { maxWeight, weight = () => 1, gatherTurns = 0 }: BatchOptions<Input>,
+  { maxWeight, weight = () => 1, atOnce = 1, retriesAlone }: BatchOptions<Input>,
 ): (input: Input) => Promise<Output> {
   const waiting: Waiting<Input, Output>[] = [];
-  let draining = false;
+  const running = new Set<Waiting<Input, Output>[]>();
+  let isPlanned = false;
 
   async function settle(batch: Waiting<Input, Output>[]): Promise<void> {
     try {
       const outputs = await handle(batch.map(({ input }) => input));
       batch.forEach((call, index) => call.resolve(outputs[index] as Output));
     } catch (error) {
-      for (const call of batch) call.reject(error);
+      if (batch.length > 1 && retriesAlone?.(error)) for (const call of batch) await settle([call]);
+      else for (const call of batch) call.reject(error);
     }
   }
 
-  async function drain(): Promise<void> {
-    // Requests that are already on their way join this run rather than wait for the next.
-    for (let turn = 0, seen = 0; turn < gatherTurns && waiting.length > seen; turn++) {
-      seen = waiting.length;
-      await setImmediate();
-      await setImmediate();
-    }
+  function start(): void {
+    if (!mayStart()) return;
     let total = 0;
     const overflow = waiting.findIndex(({ input }) => (total += weight(input)) > maxWeight);
-    await settle(waiting.splice(0, overflow === -1 ? waiting.length : Math.max(1, overflow)));
-    if (waiting.length > 0) void setImmediate().then(drain);
-    else draining = false;
+    const batch = waiting.splice(0, overflow === -1 ? waiting.length : Math.max(1, overflow));
+    running.add(batch);
+    void settle(batch).then(() => {
+      running.delete(batch);
+      next();
+    });
+  }
+
+  /** A run overlaps another only if it is as large, since many small runs cost more than a few large ones. */
+  function mayStart(): boolean {
+    if (waiting.length === 0 || running.size >= atOnce) return false;
+    return [...running].every((batch) => waiting.length >= batch.length);
+  }
+
+  function next(): void {
+    if (isPlanned || !mayStart()) return;
+    isPlanned = true;
+    setImmediate(() => {
+      isPlanned = false;
+      start();
+    });
   }
 
   return (input) =>
     new Promise((resolve, reject) => {
       waiting.push({ input, resolve, reject });
-      if (draining) return;
-      draining = true;
-      void setImmediate().then(drain);
+      next();
     });
 }

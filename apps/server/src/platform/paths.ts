@@ -8,4 +8,4 @@ export const appBuildDir = resolve(packageRoot, 'dist/app');
 export const consoleBuildDir = resolve(packageRoot, 'dist/console');
 
 export const workerFile = (name: string): string =>
-  resolve(import.meta.dirname, isBundled ? `${basename(name)}.worker.js` : `../features/${name}.worker.ts`);
+  resolve(import.meta.dirname, isBundled ? `${basename(name)}.worker.js` : `../${name}.worker.ts`);

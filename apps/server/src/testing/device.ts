@@ -3,7 +3,7 @@ import { DatabaseSync } from 'node:sqlite';
 import type { Api } from '@campus/contract';
 import type { Clock } from '@campus/domain/time';
 import { LocalStore, SyncEngine } from '@campus/sync';
-import { nodeSqliteConnection } from '../platform/database/sqlite.ts';
+import { nodeSqliteConnection } from '../platform/database/sqlite-connection.ts';
 
 export interface TestDevice {
   store: LocalStore;

@@ -12,6 +12,9 @@ export const getDashboard = defineRoute({
   summary: "The programme's totals, and its last 30 days",
   access: 'operator',
   response: z.object({
+    countedAt: z.int(),
+    /** Newer figures are being counted: ask again in a moment. */
+    isRecounting: z.boolean(),
     members: figure,
     activeThisWeek: figure,
     outstanding: figure,

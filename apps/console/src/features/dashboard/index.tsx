@@ -4,9 +4,10 @@ import { getDashboard, SMALLEST_REPORTED_GROUP } from '@campus/contract/dashboar
 import { listMissions } from '@campus/contract/missions';
 import { BarChart } from '@mantine/charts';
 import { Paper, SimpleGrid, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useRoute } from '@/platform/api';
-import { formatNumber, said, t } from '@/platform/i18n';
+import { api, useRoute } from '@/platform/api';
+import { formatMoment, formatNumber, said, t } from '@/platform/i18n';
 import { DataTable, figureCell, Loaded, Page, Panel, type Cell } from '@/ui';
 import { FirstSteps } from './first-steps';
 
@@ -75,7 +76,11 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
 );
 
 export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactElement {
-  const dashboard = useRoute(getDashboard);
+  const dashboard = useQuery({
+    queryKey: [getDashboard.path],
+    queryFn: () => api(getDashboard),
+    refetchInterval: ({ state }) => (state.data?.isRecounting ? 400 : false),
+  });
   const open =
     useRoute(listMissions).data?.missions.filter(({ status, paid }) => status === 'published' && !paid) ?? [];
   const few = SMALLEST_REPORTED_GROUP;
@@ -91,6 +96,10 @@ export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactE
         {(data) => (
           <>
             <FirstSteps isAdmin={isAdmin} />
+            <Text c="dimmed" size="sm">
+              {t(`Counted ${formatMoment(data.countedAt)}`, `${formatMoment(data.countedAt)} 기준`)}
+              {data.isRecounting && t(', updating', ', 새로 집계하는 중')}
+            </Text>
             <Figures {...data} />
             <DataTable
               title={t('Open missions', '진행 중이거나 예정된 미션')}

@@ -1,7 +1,7 @@
 import { DatabaseSync } from 'node:sqlite';
 import { createApi } from '@campus/contract';
 import { LocalStore, SyncEngine, type SqliteConnection } from '@campus/sync';
-import { nodeSqliteConnection } from '../../platform/database/sqlite.ts';
+import { nodeSqliteConnection } from '../../platform/database/sqlite-connection.ts';
 
 /** A phone or browser with one database per account, which can crash before or after any statement. */
 export class SimulatedDevice {

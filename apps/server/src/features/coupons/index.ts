@@ -15,6 +15,7 @@ import { audit, audited } from '../staff/index.ts';
 import { changeMembers } from '../sync/index.ts';
 import { readCatalogue, restock, stockProblems, storeCoupon, storeStore } from './catalogue.ts';
 import { redeem } from './redeeming.ts';
+import { salesProblems } from './sales.ts';
 import { expireDue, giveBack, holdOpen, settle, useUp, withOwners } from './settling.ts';
 import { statementEndpoints } from './statements.ts';
 import { storeEndpoints } from './store.ts';
@@ -28,7 +29,7 @@ export const couponsFeature: Feature = {
   jobs: [{ name: 'expire-coupons', schedule: '* * * * *', run: expireDue }],
   onMemberPurge: giveBack,
   afterRestore: holdOpen,
-  check: stockProblems,
+  check: async (db) => [...(await stockProblems(db)), ...(await salesProblems(db))],
   endpoints: (context) => [
     ...storeEndpoints(context),
     ...statementEndpoints(context),

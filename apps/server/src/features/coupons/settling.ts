@@ -5,6 +5,7 @@ import { postPoints } from '../points/index.ts';
 import { changeMembers, type MemberChanges } from '../sync/index.ts';
 import { itemOf, moveStock } from './catalogue.ts';
 import { showToMember } from './redeeming.ts';
+import { countSale } from './sales.ts';
 import type { RedemptionRow } from './tables.ts';
 
 const PER_COMMIT = 100;
@@ -41,8 +42,10 @@ export async function useUp(
     .where('expires_at', '>', changes.now)
     .returningAll()
     .executeTakeFirst();
-  if (row) showToMember(changes, row);
-  return row !== undefined;
+  if (!row) return false;
+  showToMember(changes, row);
+  await countSale(changes.tx, row);
+  return true;
 }
 
 async function returnToStock({ context, tx }: MemberChanges, rows: RedemptionRow[]): Promise<void> {
@@ -154,7 +157,9 @@ export async function settle(
       .where('status', '=', 'held')
       .returningAll()
       .executeTakeFirst();
-    if (row) showToMember(changes, row);
+    if (!row) continue;
+    showToMember(changes, row);
+    await countSale(changes.tx, row);
   }
 }
 

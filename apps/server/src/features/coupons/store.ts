@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import { endpoint, type Endpoint } from '../../platform/http/endpoint.ts';
 import { audit } from '../staff/index.ts';
 import { itemOf } from './catalogue.ts';
+import { salesBetween, totalOf } from './sales.ts';
 import { useUp, withOwners } from './settling.ts';
 import type { RedemptionRow } from './tables.ts';
 
@@ -33,17 +34,14 @@ export function storeEndpoints(context: Context): Endpoint[] {
   const { db, clock, config } = context;
   return [
     endpoint(getStoreDay, async ({ caller: { store_id } }) => {
-      const used = db.read
-        .selectFrom('redemptions')
-        .select(({ fn }) => fn.countAll<number>().as('usedToday'))
-        .where((row) => row.and({ store_id, used_day: dayInZone(clock.now(), config.CAMPUS_TIME_ZONE) }));
+      const today = dayInZone(clock.now(), config.CAMPUS_TIME_ZONE);
       return {
         ...(await db.read
           .selectFrom('stores')
           .select('name')
           .where('id', '=', store_id)
           .executeTakeFirstOrThrow()),
-        ...(await used.executeTakeFirstOrThrow()),
+        usedToday: totalOf(await salesBetween(db.read, store_id ?? '', today, today)).used,
       };
     }),
     endpoint(checkCode, async ({ body: { code, confirmation }, caller }) => {

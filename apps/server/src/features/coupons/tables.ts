@@ -35,5 +35,7 @@ declare module '../../platform/database/tables.ts' {
     };
     stock_changes: { id: string; coupon_id: string; delta: number };
     redemptions: RedemptionRow;
+    /** Used coupons, counted as they are used, so that a statement costs the same at any size. */
+    store_sales: { store_id: string; day: string; item: string; cash_cents: number; used: number };
   }
 }

@@ -73,7 +73,7 @@ export async function postPoints(changes: MemberChanges, postings: readonly Post
     const member = changes.member(memberId);
     member.balance += delta;
     if (member.balance < 0) throw notEnoughPoints();
-    changes.put(memberId, ledger, ledgerEntryId(reason, refId), {
+    changes.add(memberId, ledger, ledgerEntryId(reason, refId), {
       delta,
       reason,
       refId,

@@ -86,5 +86,8 @@ test('the dashboard hides groups of fewer than ten', async () => {
     api(getDashboard).then(({ members, outstanding, days }) => [members, outstanding, days.at(-1).issued]);
   expect(await read()).toEqual([null, null, null]);
   await (await campus.member()).grant(5);
-  expect(await read()).toEqual([10, 50, 50]);
+  campus.clock.advance(6000);
+  expect(await api(getDashboard)).toMatchObject({ members: null, isRecounting: true });
+  await expect.poll(read).toEqual([10, 50, 50]);
+  expect(await api(getDashboard)).toMatchObject({ countedAt: campus.clock.now(), isRecounting: false });
 });

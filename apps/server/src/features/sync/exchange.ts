@@ -8,12 +8,15 @@ import { pullOwn, pullPublished } from './pull.ts';
 import { applyPushes, deviceCollections, type Push } from './push.ts';
 
 const CHANGES_PER_COMMIT = 2000;
+const LARGE_PAGE = 16_384;
 
 export function syncEndpoint(context: Context): Endpoint {
   const { db, clock } = context;
   const push = batched((pushes: Push[]) => applyPushes(context, pushes), {
     maxWeight: CHANGES_PER_COMMIT,
-    gatherTurns: 8,
+    // One group's replies and next requests are handled while another is in the database.
+    atOnce: 2,
+    retriesAlone: (error) => !db.outage(error),
     weight: ({ changes }) => changes.length,
   });
 
@@ -56,8 +59,12 @@ export function syncEndpoint(context: Context): Endpoint {
       outcomes: pushed?.outcomes ?? [],
     };
     const separator = own.json && published.json ? ',' : '';
+    const start = `${JSON.stringify(reply).slice(0, -1)},"rows":[${published.json}${separator}`;
+    // A large page goes to bytes directly: joining it as text would copy it twice more.
     return new RawReply(
-      `${JSON.stringify(reply).slice(0, -1)},"rows":[${published.json}${separator}${own.json}]}`,
+      own.json.length < LARGE_PAGE
+        ? `${start}${own.json}]}`
+        : Buffer.concat([start, own.json, ']}'].map((part) => Buffer.from(part))),
     );
   });
 }

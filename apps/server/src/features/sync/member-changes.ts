@@ -1,13 +1,17 @@
-import { idSchema, type Collection } from '@campus/contract';
+import type { Collection } from '@campus/contract';
 import type { Instant } from '@campus/domain/time';
 import { sql } from 'kysely';
+import * as z from 'zod';
 import type { Context } from '../../platform/context.ts';
-import type { Sql } from '../../platform/database/index.ts';
+import { send, type Sql } from '../../platform/database/index.ts';
 import { encodeRow, ROW_COLUMNS, type RowContent } from './encoding.ts';
 import type { MemberRow } from './tables.ts';
 
 export const SERVER_DEVICE = '';
 const MEMBER_ROW_COLUMNS = { member_id: 'text', device_id: 'text', ...ROW_COLUMNS } as const;
+
+/** Longer than a device's ids, since a ledger row's id holds one of them. */
+const serverIdSchema = z.string().regex(/^[\w:.-]{1,400}$/);
 
 export interface LockedMember {
   readonly id: string;
@@ -29,6 +33,8 @@ export class MemberChanges {
   /** The members that exist, of those asked for. */
   readonly members: ReadonlyMap<string, LockedMember>;
   readonly rows = new Map<string, MemberRow>();
+  /** False while every row is known to be new, which makes for a cheaper insert. */
+  mayReplace = false;
 
   constructor(context: Context, tx: Sql, members: LockedMember[]) {
     this.context = context;
@@ -53,15 +59,23 @@ export class MemberChanges {
     this.stage(
       memberId,
       SERVER_DEVICE,
-      encodeRow(collection, idSchema.parse(id), collection.schema.parse(data), this.now),
+      encodeRow(collection, serverIdSchema.parse(id), collection.schema.parse(data), this.now),
     );
   }
 
-  remove<Data>(memberId: string, collection: Collection<Data, 'device' | 'server'>, id: string): void {
-    this.stage(memberId, SERVER_DEVICE, encodeRow(collection, idSchema.parse(id), null, this.now));
+  /** `put`, for a row that is known not to exist. */
+  add<Data>(memberId: string, collection: Collection<Data, 'server'>, id: string, data: Data): void {
+    const { mayReplace } = this;
+    this.put(memberId, collection, id, data);
+    this.mayReplace = mayReplace;
   }
 
-  stage(memberId: string, deviceId: string, content: RowContent): MemberRow {
+  remove<Data>(memberId: string, collection: Collection<Data, 'device' | 'server'>, id: string): void {
+    this.stage(memberId, SERVER_DEVICE, encodeRow(collection, serverIdSchema.parse(id), null, this.now));
+  }
+
+  stage(memberId: string, deviceId: string, content: RowContent, mayReplace = true): MemberRow {
+    this.mayReplace ||= mayReplace;
     const row = {
       member_id: memberId,
       device_id: deviceId,
@@ -73,24 +87,32 @@ export class MemberChanges {
   }
 }
 
-async function flush({ context: { db }, tx, rows, members }: MemberChanges): Promise<void> {
-  if (rows.size === 0) return;
-  const staged = [...rows.values()];
-  // The server's own edit is always later than the version that it replaces.
-  await sql`
-    insert into member_rows (${sql.raw(Object.keys(MEMBER_ROW_COLUMNS).join(', '))})
-    select * from ${db.given(MEMBER_ROW_COLUMNS, staged)} where true
-    on conflict (member_id, collection, id) do update set
+/** The server's own edit is always later than the version that it replaces. */
+const REPLACING = sql`on conflict (member_id, collection, id) do update set
       device_id = excluded.device_id, version = excluded.version, grouping_key = excluded.grouping_key,
       sort = excluded.sort, data = excluded.data,
       stamp = case when excluded.device_id = '' and excluded.stamp <= member_rows.stamp
-        then member_rows.stamp + 1 else excluded.stamp end`.execute(tx);
+        then member_rows.stamp + 1 else excluded.stamp end`;
+
+function flush({ context: { db }, tx, rows, members, mayReplace }: MemberChanges): void {
+  if (rows.size === 0) return;
+  const staged = [...rows.values()];
+  void send(
+    tx,
+    sql`
+    insert into member_rows (${sql.raw(Object.keys(MEMBER_ROW_COLUMNS).join(', '))})
+    select * from ${db.given(MEMBER_ROW_COLUMNS, staged)} where true
+    ${mayReplace ? REPLACING : sql``}`,
+  );
   const changedIds = new Set(staged.map((row) => row.member_id));
   const changed = [...members.values()].filter((member) => changedIds.has(member.id));
-  await sql`
+  void send(
+    tx,
+    sql`
     update members set version = given.version, balance = given.balance
     from ${db.given<Pick<LockedMember, 'id' | 'version' | 'balance'>>({ id: 'text', version: 'bigint', balance: 'bigint' }, changed)}
-    where members.id = given.id`.execute(tx);
+    where members.id = given.id`,
+  );
 }
 
 /**
@@ -120,9 +142,9 @@ export async function withMembers<Result>(
         .select('given.id'),
     )
     .orderBy('id');
-  const changes = new MemberChanges(context, tx, await db.forUpdate(members).execute());
+  const changes = new MemberChanges(context, tx, (await send(tx, db.forUpdate(members))).rows);
   const result = await work(changes);
-  await flush(changes);
+  flush(changes);
   return result;
 }
 

@@ -4,8 +4,9 @@ import type { Change, Outcome } from '@campus/contract/sync';
 import { beats, clampStamp, type Edit } from '@campus/sync';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { send, type Sql } from '../../platform/database/index.ts';
 import { decodeRow, encodeRow } from './encoding.ts';
-import { changeMembers, rowKey, SERVER_DEVICE, type MemberChanges } from './member-changes.ts';
+import { rowKey, SERVER_DEVICE, withMembers, type MemberChanges } from './member-changes.ts';
 import type { MemberRow, Receipt } from './tables.ts';
 
 export interface CreatedRow {
@@ -61,29 +62,28 @@ const asEdit = (row: MemberRow): Edit => ({
   deviceId: row.device_id,
 });
 
-async function beginMerge(changes: MemberChanges, pushes: Push[]): Promise<Merge> {
-  const {
-    tx,
-    context: { db },
-  } = changes;
+function readAhead({ db }: Context, tx: Sql, pushes: Push[]) {
   const keys = pushes.flatMap(({ memberId, changes: sent }) =>
     sent
       .filter(({ collection }) => deviceCollections.has(collection))
       .map(({ collection, id }) => ({ member_id: memberId, collection, id })),
   );
-  const stored = await sql<MemberRow>`
+  const storedQuery = sql<MemberRow>`
     select r.* from ${db.given({ member_id: 'text', collection: 'text', id: 'text' }, keys)} cross join member_rows as r
-    where r.member_id = given.member_id and r.collection = given.collection and r.id = given.id`.execute(tx);
+    where r.member_id = given.member_id and r.collection = given.collection and r.id = given.id`;
   const senders = pushes.map(({ memberId, deviceId, changes: sent }) => ({
     member_id: memberId,
     device_id: deviceId,
     entry: Math.min(...sent.map(({ entry }) => entry)),
   }));
-  const receipts = await sql<Receipt>`
+  const receiptsQuery = sql<Receipt>`
     select r.* from ${db.given({ member_id: 'text', device_id: 'text', entry: 'bigint' }, senders)} cross join sync_receipts as r
-    where r.member_id = given.member_id and r.device_id = given.device_id and r.entry >= given.entry`.execute(
-    tx,
-  );
+    where r.member_id = given.member_id and r.device_id = given.device_id and r.entry >= given.entry`;
+  return { stored: send(tx, storedQuery), receipts: send(tx, receiptsQuery) };
+}
+
+async function beginMerge(changes: MemberChanges, ahead: ReturnType<typeof readAhead>): Promise<Merge> {
+  const [stored, receipts] = [await ahead.stored, await ahead.receipts];
   return {
     changes,
     stored: new Map(stored.rows.map((row) => [rowKey(row.member_id, row.collection, row.id), row])),
@@ -125,7 +125,10 @@ function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change:
   if (current && !beats({ stamp, deleted: data === null, deviceId }, asEdit(current)))
     return notStored(stamp);
 
-  merge.stored.set(key, merge.changes.stage(memberId, deviceId, encodeRow(collection, id, data, stamp)));
+  merge.stored.set(
+    key,
+    merge.changes.stage(memberId, deviceId, encodeRow(collection, id, data, stamp), current !== undefined),
+  );
   if (!current && data !== null) merge.created.push({ memberId, collection, id, data });
   return { entry, stamp };
 }
@@ -133,8 +136,8 @@ function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change:
 /** Applies many devices' edits with one set of statements and one commit. Undefined for a member who has left. */
 export function applyPushes(context: Context, pushes: Push[]): Promise<(PushResult | undefined)[]> {
   const byMember = Map.groupBy(pushes, (push) => push.memberId);
-  return changeMembers(context, [...byMember.keys()], async (changes) => {
-    const merge = await beginMerge(changes, pushes);
+  async function apply(merge: Merge): Promise<(PushResult | undefined)[]> {
+    const { changes } = merge;
     const merged = pushes.map((push) => {
       const member = changes.members.get(push.memberId);
       if (!member || member.deletion_requested_at !== null) return undefined;
@@ -160,5 +163,13 @@ export function applyPushes(context: Context, pushes: Push[]): Promise<(PushResu
       const isAlone = byMember.get(id)?.length === 1;
       return { outcomes, balance, version, ...(isAlone && { news: { since, rows: newsOf.get(id) ?? [] } }) };
     });
+  }
+  return context.db.write((tx) => {
+    const applied = withMembers(context, tx, [...byMember.keys()], (changes) =>
+      beginMerge(changes, ahead).then(apply),
+    );
+    // These follow the locks, in the same round trip.
+    const ahead = readAhead(context, tx, pushes);
+    return applied;
   });
 }

@@ -193,3 +193,9 @@ test('on a new epoch a device offers its own rows again, and never its points', 
   await b.sync();
   expect([await kg(b), await a.store.list(ledger), await a.store.needsAttention()]).toEqual([70, [], []]);
 });
+
+test('a record with the longest id earns its points', async () => {
+  const member = await campus.member();
+  const record = weight(70, { loggedAt: campus.clock.now() });
+  expect(await send(member, [change(1, record, { id: 'x'.repeat(160) })])).toMatchObject({ balance: 2 });
+});

@@ -7,6 +7,7 @@ import type { Sql } from './tables.ts';
 
 export type { Engine as Database } from './engine.ts';
 export type { Sql, Tables } from './tables.ts';
+export { send } from './transaction.ts';
 
 export type Migration = (db: Sql, engine: Engine) => Promise<void>;
 

@@ -1,9 +1,9 @@
-import { hash } from 'node:crypto';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Engine } from './engine.ts';
 import { createRegisterTables, type Register } from './register.ts';
-import type { Tables } from './tables.ts';
+import type { Sql, Tables } from './tables.ts';
+import { transact, type Pipeline } from './transaction.ts';
 
 const DEADLOCK = '40P01';
 const DISK_FULL = '53100';
@@ -16,12 +16,31 @@ const OUTAGE_MESSAGE =
 
 const codeOf = (error: unknown): string => String((error as { code?: string }).code);
 
+const statementNames = new Map<string, string>();
+
 /** A statement over `given` has the same text for any rows, so naming it spares the server from parsing it each time. */
-function prepareSetStatements(client: pg.PoolClient): void {
+function nameOf(text: string): string | undefined {
+  if (!text.includes(' unnest(')) return undefined;
+  if (!statementNames.has(text)) statementNames.set(text, `set_${statementNames.size}`);
+  return statementNames.get(text);
+}
+
+/** JSON's array is PostgreSQL's but for its brackets and its escapes of control characters, and far quicker to write. */
+function asArray(values: unknown[]): unknown {
+  const json = JSON.stringify(values);
+  return /\\[^"\\]/.test(json) ? values : `{${json.slice(1, -1)}}`;
+}
+
+function tune(client: pg.PoolClient): void {
   const query = client.query.bind(client) as (config: pg.QueryConfig) => Promise<unknown>;
-  const named = (text: string, values: unknown[]): Promise<unknown> =>
-    query({ text, values, ...(text.includes(' unnest(') && { name: hash('sha1', text) }) });
-  Object.assign(client, { query: named });
+  const { stream } = (client as unknown as pg.Client).connection;
+  function tuned(text: string, values: unknown[]): Promise<unknown> {
+    // Statements that are sent together share one packet.
+    stream.cork();
+    process.nextTick(() => stream.uncork());
+    return query({ text, values, name: nameOf(text) });
+  }
+  Object.assign(client, { query: tuned });
 }
 
 export function openPostgres(connectionString: string): Engine {
@@ -29,11 +48,27 @@ export function openPostgres(connectionString: string): Engine {
   // Instants, counts and sums all fit a double exactly.
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
-  const pool = new pg.Pool({ connectionString, types, max: 10, connectionTimeoutMillis: 20_000 });
+  const pool = new pg.Pool({
+    connectionString,
+    types,
+    max: 10,
+    pipeline: true,
+    connectionTimeoutMillis: 20_000,
+  });
   // A broken connection fails its own query, and the pool replaces it. Unheard, the event would end the process.
   pool.on('error', () => undefined);
-  pool.on('connect', (client) => prepareSetStatements(client.on('error', () => undefined)));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  pool.on('connect', (client) => tune(client.on('error', () => undefined)));
+  const dialect = new PostgresDialect({ pool });
+  const db = new Kysely<Tables>({ dialect });
+
+  async function attemptOnce<Result>(work: (tx: Sql) => Promise<Result>): Promise<Result> {
+    const client = await pool.connect();
+    const pipeline: Pipeline = async ({ sql: text, parameters }) => {
+      const { rows, rowCount } = await client.query(text, [...parameters]);
+      return { rows: rows as never[], numAffectedRows: BigInt(rowCount ?? 0) };
+    };
+    return transact({ dialect, begin: 'begin', pipeline }, work).finally(() => client.release());
+  }
 
   return {
     name: 'postgres',
@@ -52,7 +87,7 @@ export function openPostgres(connectionString: string): Engine {
     async write(work) {
       for (let attempt = 1; ; attempt++) {
         try {
-          return await db.transaction().execute(work);
+          return await attemptOnce(work);
         } catch (error) {
           if (codeOf(error) !== DEADLOCK || attempt === ATTEMPTS) throw error;
         }
@@ -61,7 +96,9 @@ export function openPostgres(connectionString: string): Engine {
     forUpdate: (query) => query.forNoKeyUpdate(),
     given(columns, rows) {
       const names = Object.keys(columns) as (keyof typeof columns & string)[];
-      const arrays = names.map((name) => sql`${rows.map((row) => row[name])}::${sql.raw(columns[name])}[]`);
+      const arrays = names.map(
+        (name) => sql`${asArray(rows.map((row) => row[name]))}::${sql.raw(columns[name])}[]`,
+      );
       const header = sql.raw(names.map((name) => `"${name}"`).join(', '));
       return sql<(typeof rows)[number]>`(select * from unnest(${sql.join(arrays)}) as t(${header}))`.as(
         'given',

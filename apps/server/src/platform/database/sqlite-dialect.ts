@@ -4,11 +4,11 @@ import {
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  type DatabaseConnection,
   type Dialect,
   type Driver,
   type QueryResult,
 } from 'kysely';
+import { asConnection, type Pipeline } from './transaction.ts';
 
 /** SQLite does roll back schema changes, so a crash cannot leave half a migration. */
 class TransactionalAdapter extends SqliteAdapter {
@@ -17,17 +17,16 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+export const sqlitePipeline =
+  (sqlite: SqliteConnection): Pipeline =>
+  async <Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> => {
+    const { rows, changes } = await sqlite.query(sql, parameters as SqlValue[]);
+    return { rows: rows as Row[], ...(changes !== undefined && { numAffectedRows: BigInt(changes) }) };
+  };
+
 /** Kysely hands a SQLite connection to one caller at a time, which is what serialises transactions. */
 export function sqliteDialect(sqlite: SqliteConnection): Dialect {
-  const connection: DatabaseConnection = {
-    async executeQuery<R>({ sql, parameters }: CompiledQuery): Promise<QueryResult<R>> {
-      const { rows, changes } = await sqlite.query(sql, parameters as SqlValue[]);
-      return { rows: rows as R[], ...(changes !== undefined && { numAffectedRows: BigInt(changes) }) };
-    },
-    streamQuery() {
-      throw new Error('Page through rows with a limit instead of streaming them.');
-    },
-  };
+  const connection = asConnection(sqlitePipeline(sqlite));
   const run = async (statement: string): Promise<void> => {
     await connection.executeQuery(CompiledQuery.raw(statement));
   };

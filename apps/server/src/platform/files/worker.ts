@@ -15,7 +15,7 @@ type Message = { result: unknown } | { refusal: Pick<UnreadableFile, 'code' | 'm
 export async function inWorker<Result>(name: string, input: unknown): Promise<Result> {
   if (running < AT_ONCE) running++;
   else await new Promise<void>((resolve) => waiting.push(resolve));
-  const worker = new Worker(workerFile(name), {
+  const worker = new Worker(workerFile(`features/${name}`), {
     workerData: input,
     execArgv: [],
     resourceLimits: { maxOldGenerationSizeMb: HEAP_MB, maxYoungGenerationSizeMb: 16 },

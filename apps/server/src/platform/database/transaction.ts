@@ -1,0 +1,72 @@
+import {
+  CompiledQuery,
+  DummyDriver,
+  Kysely,
+  PostgresAdapter,
+  type Compilable,
+  type DatabaseConnection,
+  type Dialect,
+  type QueryResult,
+  type RawBuilder,
+} from 'kysely';
+import type { Sql, Tables } from './tables.ts';
+
+/** Takes a statement before the last has been answered, and runs them in order. Once one fails, none commits. */
+export type Pipeline = DatabaseConnection['executeQuery'];
+
+type Sender = <Row>(statement: CompiledQuery<Row>) => Promise<QueryResult<Row>>;
+const senders = new WeakMap<Sql, Sender>();
+
+/** Puts a statement next in the transaction at once. It need not be awaited: if it fails, so does the transaction. */
+export function send<Row>(tx: Sql, statement: RawBuilder<Row> | Compilable<Row>): Promise<QueryResult<Row>> {
+  const sender = senders.get(tx);
+  if (!sender) throw new Error('Only a transaction can send a statement ahead.');
+  return sender(statement.compile(tx));
+}
+
+export const asConnection = (executeQuery: Pipeline): DatabaseConnection => ({
+  executeQuery,
+  streamQuery() {
+    throw new Error('Page through rows with a limit instead of streaming them.');
+  },
+});
+
+/** Kysely's own transactions wait for each statement in turn, and those waits were a third of a save. */
+export async function transact<Result>(
+  { dialect, begin, pipeline }: { dialect: Dialect; begin: string; pipeline: Pipeline },
+  work: (tx: Sql) => Promise<Result>,
+): Promise<Result> {
+  const connection = asConnection(pipeline);
+  const tx = new Kysely<Tables>({
+    dialect: {
+      createDriver: () =>
+        Object.assign(new DummyDriver(), { acquireConnection: () => Promise.resolve(connection) }),
+      // This adapter lets statements overlap.
+      createAdapter: () => new PostgresAdapter(),
+      createQueryCompiler: () => dialect.createQueryCompiler(),
+      createIntrospector: (db) => dialect.createIntrospector(db),
+    },
+  });
+  const failures: unknown[] = [];
+  const sent: Promise<unknown>[] = [];
+  function sender<Row>(statement: CompiledQuery<Row>): Promise<QueryResult<Row>> {
+    const answer = pipeline<Row>(statement);
+    sent.push(answer.catch((error: unknown) => failures.push(error)));
+    return answer;
+  }
+  senders.set(tx, sender);
+
+  void sender(CompiledQuery.raw(begin));
+  try {
+    const result = await work(tx);
+    void sender(CompiledQuery.raw('commit'));
+    await Promise.all(sent);
+    if (failures.length === 0) return result;
+  } catch (error) {
+    await Promise.all(sent);
+    failures.push(error);
+  }
+  // The database may have rolled back by itself, or be away. The first failure is the cause.
+  await pipeline(CompiledQuery.raw('rollback')).catch(() => undefined);
+  throw failures[0];
+}
