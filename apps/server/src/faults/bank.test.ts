@@ -2,11 +2,13 @@ import { createApi } from '@campus/contract';
 import { checkCode, markUsed, redeemCoupon, saveCoupon } from '@campus/contract/coupons';
 import { checkIn, joinMission } from '@campus/contract/missions';
 import { dayInZone, HOUR } from '@campus/domain/time';
+import { PostgresDialect, SqliteDialect } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openCampus } from '../campus.ts';
 import { expireDue } from '../features/coupons/index.ts';
 import { closeDueMissions } from '../features/missions/index.ts';
 import type { Database } from '../platform/database/index.ts';
+import { transact } from '../platform/database/transaction.ts';
 import { createHttpServer } from '../platform/http/server.ts';
 import { seededRandom } from '../platform/random.ts';
 import { injecting, TestClock, type TestCampus } from '../testing/campus.ts';
@@ -127,8 +129,22 @@ test('balances equal the ledger, stock is conserved, and nothing pays twice', as
     expect(count).toBeGreaterThan(OPERATIONS / 200);
 });
 
+/** A write's statements still run in order, but each commits by itself. */
+function withoutTransactions(db: Database): void {
+  const dialect = new (onPostgres ? PostgresDialect : SqliteDialect)({});
+  db.write = (work) => {
+    let last: Promise<unknown> = Promise.resolve();
+    const run = (statement) =>
+      /^(begin|commit|rollback)$/.test(statement.sql) ? { rows: [] } : db.writer.executeQuery(statement);
+    return transact(
+      { dialect, begin: 'begin', pipeline: (statement) => (last = last.then(() => run(statement))) },
+      work,
+    );
+  };
+}
+
 test('the bank test fails without transactions', async () => {
-  const { problems } = await runBank(600, (db) => (db.write = (work) => work(db.writer)));
+  const { problems } = await runBank(600, withoutTransactions);
   expect(problems).not.toEqual([]);
 });
 
