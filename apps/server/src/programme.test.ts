@@ -140,3 +140,14 @@ test('an adjustment that is sent again with another amount is refused, not passe
     500,
   ]);
 });
+
+test('a record with the longest id earns its points, and holds up nobody who syncs at the same moment', async () => {
+  const campus = await campusForTest();
+  const members = [await campus.member(), await campus.member()];
+  const record = { type: 'weight', value1: 70, takenAt: 0, loggedAt: campus.clock.now() };
+  const devices = await Promise.all(members.map((member) => member.device()));
+  await devices[0].store.put(measurements, 'r'.repeat(160), record);
+  await devices[1].store.put(measurements, 'r', record);
+  await Promise.all(devices.map(({ sync }) => sync()));
+  expect(await Promise.all(members.map(({ balance }) => balance()))).toEqual([2, 2]);
+});
