@@ -9,6 +9,7 @@ const forgetSummariesOf = (row: 'old' | 'new'): string =>
  *
  * - `rows`: what the member sees, which is the server's rows with this device's unsent edits on top.
  * - `queue`: every unanswered edit, in order. Edits are never merged, so a late copy of one is a known repeat.
+ * - `edits`: an insert here stores a row and its queue entry in one statement, stamped later than the version it edits.
  * - `attention`: edits that the server refused.
  * - `summaries`: worked out from a range of rows, and forgotten when one of them changes.
  * - `local`: JSON values that stay on this device, such as the sync state and drafts.
@@ -29,6 +30,16 @@ const migrations: string[][] = [
     `create trigger row_changed after update on rows begin ${forgetSummariesOf('old')} ${forgetSummariesOf('new')} end`,
     `create trigger row_dropped after delete on rows begin ${forgetSummariesOf('old')} end`,
     `create table local (key text primary key, value text not null) without rowid`,
+  ],
+  [
+    `create view edits as select collection, id, stamp, grouping, sort, data from rows where false`,
+    `create trigger edit_made instead of insert on edits begin
+       insert into rows values (new.collection, new.id, new.stamp, new.grouping, new.sort, new.data)
+         on conflict do update set stamp = max(excluded.stamp, stamp + 1), grouping = excluded.grouping,
+           sort = excluded.sort, data = excluded.data;
+       insert into queue (collection, id, stamp, data)
+         select collection, id, stamp, data from rows where collection = new.collection and id = new.id;
+     end`,
   ],
 ];
 

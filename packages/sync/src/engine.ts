@@ -5,6 +5,9 @@ import type { LocalStore } from './store.ts';
 /** The code of a sync that failed on the device itself, as with a full disk. */
 export const STORAGE_FAILED = 'storage_failed';
 
+/** A run that brings this many rows shows its progress, and ends by preparing what is worked out from them. */
+export const LARGE_PULL = 1000;
+
 export interface SyncStatus {
   running: boolean;
   /** Rows received so far in this run, for showing progress. */
@@ -23,6 +26,7 @@ export interface EngineOptions {
 /** Exchanges the queue for the server's changes, one request at a time. The app decides when. */
 export class SyncEngine {
   status: SyncStatus = { running: false, received: 0 };
+  private preparation: (() => Promise<void>) | undefined;
   private readonly options: EngineOptions;
   private readonly listeners = new Set<(status: SyncStatus) => void>();
   private run: Promise<SyncStatus> | undefined;
@@ -42,6 +46,10 @@ export class SyncEngine {
   sync(): Promise<SyncStatus> {
     this.askedAgain = true;
     return (this.run ??= this.runToEnd());
+  }
+
+  afterLargePull(prepare: () => Promise<void>): void {
+    this.preparation = prepare;
   }
 
   /** A reply that arrives after this is discarded. */
@@ -85,6 +93,7 @@ export class SyncEngine {
     // Measured on arrival, the estimate runs behind the server by the reply's travel and never ahead of it.
     await store.receive(changes, reply, reply.serverTime - store.deviceClock.now());
     this.report({ running: true, received: this.status.received + reply.rows.length });
+    if (!reply.more && this.status.received >= LARGE_PULL) await this.preparation?.();
     return reply.more || (await store.pendingCount()) > 0;
   }
 

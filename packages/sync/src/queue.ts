@@ -11,9 +11,6 @@ import type { Query } from './connection.ts';
 /** A character takes up to three bytes, and the rest of the request needs room too. */
 const BATCH_CHARACTERS = SYNC_BODY_LIMIT / 4;
 
-export const REPLACING_ROW =
-  'on conflict do update set stamp = excluded.stamp, grouping = excluded.grouping, sort = excluded.sort, data = excluded.data';
-
 export async function nextChanges(query: Query): Promise<Change[]> {
   const entries = await query<Change & { data: string | null }>(
     'select * from queue order by entry limit ?',
@@ -32,7 +29,7 @@ async function storeRows(query: Query, rows: SyncedRow[]): Promise<void> {
     `insert into rows (collection, id, stamp, grouping, sort, data)
      select value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5 from json_each(?) as pulled
      where not exists (select 1 from queue where collection = pulled.value ->> 0 and queue.id = pulled.value ->> 1)
-     ${REPLACING_ROW}`,
+     on conflict do update set stamp = excluded.stamp, grouping = excluded.grouping, sort = excluded.sort, data = excluded.data`,
     JSON.stringify(
       rows.map((row) => [row.collection, row.id, row.stamp, row.group ?? '', row.sort ?? 0, row.data]),
     ),

@@ -16,10 +16,6 @@ export function beats(edit: Edit, current: Edit): boolean {
   return edit.deviceId > current.deviceId;
 }
 
-/** Always later than the version that it edits, however slow the clock. */
-export const nextStamp = (now: Instant, editedStamp = 0): number =>
-  Math.max(Math.floor(now), editedStamp + 1);
-
 /** A stamp from the future counts as made on arrival, so that it wins once and not for ever. */
-export const clampStamp = (stamp: number, now: Instant, currentStamp?: number): number =>
-  stamp <= now + STAMP_LEEWAY ? stamp : Math.min(stamp, nextStamp(now, currentStamp));
+export const clampStamp = (stamp: number, now: Instant, currentStamp = 0): number =>
+  stamp <= now + STAMP_LEEWAY ? stamp : Math.min(stamp, Math.max(Math.floor(now), currentStamp + 1));

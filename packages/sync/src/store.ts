@@ -3,11 +3,13 @@ import type { Change, Cursor, SyncReply } from '@campus/contract/sync';
 import type { Clock, Instant } from '@campus/domain/time';
 import type { DeviceDatabase, SqliteConnection } from './connection.ts';
 import { openDeviceDatabase, readLocal, writeLocal } from './database.ts';
-import { applyReply, nextChanges, REPLACING_ROW } from './queue.ts';
-import { nextStamp } from './stamps.ts';
+import { applyReply, nextChanges } from './queue.ts';
 
 const STATE_KEY = 'sync';
 const LIVE_ROWS = 'select id, data from rows where collection = ? and data is not null';
+
+const EDITING =
+  'insert into edits select ?, value ->> 0, ?, value ->> 1, value ->> 2, value ->> 3 from json_each(?)';
 
 interface StoredRow {
   id: string;
@@ -43,6 +45,8 @@ export interface StoreEvent {
   source: 'edit' | 'sync' | 'attention';
   /** The collections whose rows may have changed. */
   collections: ReadonlySet<string> | 'all';
+  /** For an edit: the rows as they were committed, with null for a deleted one. */
+  edits?: Row<unknown>[];
 }
 
 export interface StoreOptions {
@@ -75,6 +79,8 @@ export class LocalStore implements Clock {
     const db = await openDeviceDatabase(connection);
     let state = await readLocal<SyncState>(db.query, STATE_KEY);
     if (!state) await writeLocal(db.query, STATE_KEY, (state = { ...initial, cursor: null, balance: 0 }));
+    // Run empty, the statement is prepared before the first save waits for it.
+    await db.query(EDITING, '', 0, '[]');
     return new LocalStore(db, clock, state);
   }
 
@@ -129,30 +135,19 @@ export class LocalStore implements Clock {
       id: idSchema.parse(id),
       data: data === null ? null : collection.schema.parse(data),
     }));
-    await this.db.transaction(async (query) => {
-      for (const { id, data } of rows) {
-        const [edited] = await query<{ stamp: number }>(
-          'select stamp from rows where collection = ? and id = ?',
-          collection.name,
-          id,
-        );
-        const entry = [
-          collection.name,
-          id,
-          nextStamp(this.now(), edited?.stamp),
-          data === null ? null : JSON.stringify(data),
-        ];
-        const place =
-          data === null ? ['', 0] : [collection.group?.(data) ?? '', collection.sort?.(data) ?? 0];
-        await query(
-          `insert into rows (collection, id, stamp, data, grouping, sort) values (?, ?, ?, ?, ?, ?) ${REPLACING_ROW}`,
-          ...entry,
-          ...place,
-        );
-        await query('insert into queue (collection, id, stamp, data) values (?, ?, ?, ?)', ...entry);
-      }
-    });
-    this.emit({ source: 'edit', collections: new Set([collection.name]) });
+    const placed = rows.map(({ id, data }) =>
+      data === null
+        ? [id, '', 0, null]
+        : [id, collection.group?.(data) ?? '', collection.sort?.(data) ?? 0, data],
+    );
+    await this.db.query(
+      EDITING,
+      collection.name,
+      // A clock can be set before 1970, and a stamp is never negative.
+      Math.max(1, Math.floor(this.now())),
+      JSON.stringify(placed),
+    );
+    this.emit({ source: 'edit', collections: new Set([collection.name]), edits: rows });
   }
 
   async pendingCount(): Promise<number> {

@@ -1,6 +1,9 @@
 import { useRef, useState } from 'react';
 import { errorText, type Wording } from './errors';
 
+/** Milliseconds. Work that is done sooner shows its result without a flicker in between. */
+const BUSY_AFTER = 120;
+
 export interface Action<Args extends unknown[]> {
   run: (...args: Args) => void;
   busy: boolean;
@@ -18,13 +21,15 @@ export function useAction<Args extends unknown[]>(
   const run = (...args: Args): void => {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true });
+    if (state.error) setState({ busy: false });
+    const slow = setTimeout(() => setState({ busy: true }), BUSY_AFTER);
     void work(...args)
       .then(
         () => undefined,
         (error: unknown) => errorText(error, wording),
       )
       .then((error) => {
+        clearTimeout(slow);
         running.current = false;
         setState({ busy: false, error });
       });

@@ -2,6 +2,6 @@ import { onDemand } from '@/ui';
 
 export { announceSaved } from './announce';
 export { contextNames, describeRecord, formatIn, typeNames } from './describe';
-export { daySpan, readTotals } from './totals';
+export { daySpan, prepareCharts, readTotals } from './totals';
 
 export const RecordSheet = onDemand(() => import('./record-sheet'));

@@ -1,6 +1,6 @@
 import { measurements } from '@campus/contract/records';
 import { meanOf, toShown, type MeasurementType, type Quantity } from '@campus/domain/records';
-import { addDays, dayNumber, fromDayNumber, weekStartOf } from '@campus/domain/time';
+import { dayNumber, fromDayNumber } from '@campus/domain/time';
 import { useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
 import { useStoreQuery, useToday } from '@/platform/data';
@@ -8,14 +8,8 @@ import { formatNumber, formatWhen, t } from '@/platform/i18n';
 import { Caption, Chips, Stack, type Color } from '@/ui';
 import { Chart, type Series } from '@/ui/chart';
 import { contextNames, statusNames, typeNames } from './describe';
-import { daySpan, readTotals } from './totals';
+import { daySpan, RANGES, readTotals, startsOf } from './totals';
 import { unitOf } from './typed-record';
-
-const RANGES = {
-  week: { steps: 7, days: 1, tickEvery: 1, tick: 'weekday' },
-  month: { steps: 30, days: 1, tickEvery: 7, tick: 'day' },
-  year: { steps: 53, days: 7, tickEvery: 13, tick: 'month' },
-} as const;
 
 const linesOf = (
   type: MeasurementType,
@@ -50,8 +44,8 @@ export function RecordChart({
   const today = useToday();
   const [range, setRange] = useState<keyof typeof RANGES>('month');
   const { steps, days, tickEvery, tick } = RANGES[range];
-  const last = days === 1 ? today : weekStartOf(today);
-  const starts = Array.from({ length: steps }, (_, index) => addDays(last, (index + 1 - steps) * days));
+  const starts = startsOf(range, today);
+  const last = starts.at(-1) ?? today;
   const { data: totals, isLoading } = useStoreQuery(
     ['record-chart', type, range, today],
     [measurements],

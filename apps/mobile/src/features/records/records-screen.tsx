@@ -2,7 +2,7 @@ import type { Row as Stored } from '@campus/contract';
 import { measurements } from '@campus/contract/records';
 import type { Measurement, MeasurementType } from '@campus/domain/records';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
 import { Adherence } from '@/features/medications';
 import { useGrowingRows, useStore } from '@/platform/data';
@@ -28,18 +28,20 @@ import { describeRecord, typeIcons, typeNames, typeOptions } from './describe';
 import { RecordChart } from './record-chart';
 import RecordSheet from './record-sheet';
 
-function RecordRow({
-  row: { id, data },
+const RecordRow = memo(function RecordRow({
+  row,
   onEdit,
 }: {
   row: Stored<Measurement>;
-  onEdit: () => void;
+  onEdit: (row: Stored<Measurement>) => void;
 }): ReactElement {
+  const { id, data } = row;
+  const edit = (): void => onEdit(row);
   const store = useStore();
   const { title, kind } = describeRecord(data, usePreferences());
   const remove = (): void => removeWithUndo(store, measurements, { id, data });
   return (
-    <SwipeRow onEdit={onEdit} onDelete={remove}>
+    <SwipeRow onEdit={edit} onDelete={remove}>
       <Row gap={0} testID="record">
         <Stack gap={0} grow>
           <Text bold>{title}</Text>
@@ -58,12 +60,7 @@ function RecordRow({
             onPress={() => router.navigate({ pathname: '/simulator', params: { record: id } })}
           />
         )}
-        <IconButton
-          icon="pencil"
-          color="muted"
-          label={t(`Edit ${title}`, `${title} 수정`)}
-          onPress={onEdit}
-        />
+        <IconButton icon="pencil" color="muted" label={t(`Edit ${title}`, `${title} 수정`)} onPress={edit} />
         <IconButton
           icon="trash"
           color="muted"
@@ -73,7 +70,7 @@ function RecordRow({
       </Row>
     </SwipeRow>
   );
-}
+});
 
 function RecordList({
   tabs,
@@ -144,7 +141,7 @@ function RecordList({
         </>
       }
       onEndReached={more}
-      renderItem={(row) => <RecordRow row={row} onEdit={() => onEdit(row)} />}
+      renderItem={(row) => <RecordRow row={row} onEdit={onEdit} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { UNREACHABLE } from '@campus/contract';
-import { STORAGE_FAILED } from '@campus/sync';
+import { LARGE_PULL, STORAGE_FAILED } from '@campus/sync';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
@@ -81,7 +81,7 @@ export function Banners(): ReactElement {
       {online && status.problem && status.problem !== UNREACHABLE && (
         <Banner icon="circleAlert" text={problemText(status.problem)} />
       )}
-      {status.received >= 1000 && (
+      {status.received >= LARGE_PULL && (
         <Banner
           icon="download"
           text={t(`Bringing in your history: ${received} so far`, `기록을 가져오는 중: ${received}건`)}

@@ -5,6 +5,7 @@ import { Redirect, Stack } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { DeletingScreen, OnboardingScreen, RenewConsentScreen } from '@/features/accounts';
+import { prepareCharts } from '@/features/records';
 import { ReminderScheduler } from '@/features/reminders';
 import { DataProvider, useDataSource, useOnline, useRow } from '@/platform/data';
 import { chooseLanguage, t } from '@/platform/i18n';
@@ -41,7 +42,8 @@ const Stopped = ({ text, label }: { text: string; label: string }): ReactElement
 );
 
 function MemberScreens(): ReactElement {
-  const { engine } = useDataSource();
+  const { engine, store } = useDataSource();
+  useEffect(() => engine.afterLargePull(() => prepareCharts(store)), [engine, store]);
   const isWide = useIsWide();
   const backgroundColor = useColors().ground;
   const chosen = useRow(preferences, OWN_ROW_ID);

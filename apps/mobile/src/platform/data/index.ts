@@ -9,7 +9,8 @@ export {
   type SignedIn,
 } from './context';
 export { useDraft, type Draft } from './draft';
-export { useGrowingRows, useRefusedEdits, useRow, useRows, useStoreQuery, type Live } from './queries';
+export { useGrowingRows } from './growing-rows';
+export { useRefusedEdits, useRow, useRows, useStoreQuery, type Live } from './queries';
 export {
   useBalance,
   useClock,

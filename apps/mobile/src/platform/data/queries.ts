@@ -1,7 +1,6 @@
 import type { Collection, Row } from '@campus/contract';
 import type { LocalStore, RefusedEdit, RowQuery } from '@campus/sync';
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useStore } from './context';
 import { REFUSED_EDITS } from './source';
 
@@ -37,24 +36,6 @@ export function useRows<Data>(collection: Collection<Data>, query: RowQuery = {}
     store.list(collection, query),
   );
   return { data: rows.data ?? NONE, isLoading: rows.isLoading };
-}
-
-const PAGE = 50;
-
-/** Newest first, a page more at each call of `more`. */
-export function useGrowingRows<Data>(
-  collection: Collection<Data>,
-  group?: string,
-): Live<Row<Data>[]> & { more: () => void } {
-  const [limit, setLimit] = useState(PAGE);
-  const [shown, setShown] = useState<Row<Data>[]>();
-  const { data, isLoading } = useRows(collection, { group, order: 'desc', limit });
-  if (!isLoading && data !== shown) setShown(data);
-  return {
-    data: shown ?? NONE,
-    isLoading: !shown,
-    more: () => data.length === limit && setLimit(limit + PAGE),
-  };
 }
 
 export const useRow = <Data>(collection: Collection<Data>, id: string | undefined): Live<Data | undefined> =>
