@@ -98,7 +98,7 @@ test('check 7: seven of ten days pay 70 points, which buy a coupon that a clerk 
   await follow(page, 'Daily walk');
   await press(page, 'Join');
   for (let day = 1; day <= 7; day++) {
-    await sees(page, `${(day - 1) * 10} points so far, and 100 points still reachable`);
+    await sees(page, `${(day - 1) * 10} points so far, of up to 100 points`);
     await press(page, 'Check in');
     await field(page, 'Today’s total').fill('1');
     await press(page, 'Save');

@@ -27,8 +27,8 @@ test('check 10: offline, a meal with soda peaks higher and craves more than with
   await pick(page, 'Add a food', 'soda', /^Cola/);
   await press(page, 'Run');
   await sees(page, 'educational model');
-  await sees(page, 'Try a swap');
   await press(page, 'Compare');
+  await sees(page, 'Try a swap');
   await pick(page, 'Put in', 'water', /^Water/);
   for (const curve of ['glucose', 'craving']) {
     const card = page.getByTestId(`curve-${curve}`);
@@ -60,7 +60,7 @@ test("a cafeteria's menu reaches a diet record, which opens in the simulator", a
     ),
   );
   await sees(console, 'More fibre than carbohydrate');
-  await press(console, 'Import 1 foods');
+  await press(console, 'Import 1 food');
   await sees(console, 'The foods were added');
 
   const page = await signedIn();

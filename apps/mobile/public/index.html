@@ -20,6 +20,7 @@
         margin: 0;
       }
       html {
+        --focus: #14573d;
         color-scheme: light dark;
         background: #f7f5f0;
         word-break: keep-all;
@@ -30,8 +31,20 @@
       #root {
         display: flex;
       }
+
+      html :focus-visible:not(h1) {
+        outline: 2px solid var(--focus);
+        outline-offset: 2px;
+      }
+      html :is(input, textarea, nav button, [tabindex='0']:not([role], button)):focus-visible {
+        outline-offset: -2px;
+      }
+      h1 {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         html {
+          --focus: #7bd0a4;
           background: #121513;
         }
       }

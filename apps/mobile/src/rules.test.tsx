@@ -92,7 +92,8 @@ test('a risk in stress shows the support contacts, and what was not taken is no 
   await member.store.put(responses, 'r', answers);
   await show(<ReportScreen />);
   await sees('Counselling centre');
-  expect([screen.getAllByText('Not taken').length, screen.getAllByText('Risk').length]).toEqual([4, 1]);
+  expect([screen.getAllByRole('link').length, screen.getAllByText('Risk').length]).toEqual([4, 1]);
+  await sees('Not taken yet');
 });
 
 test('glucose that may not be fasting says so, and linked rows can be unlinked even without their consent', async () => {
@@ -180,7 +181,7 @@ test('moving a dose that was taken today does not ask for it again', async () =>
   await fireEvent.press(await sees('Iron'));
   await press('Remove time 1');
   await press('Save');
-  await sees(/^20:00 ·/);
+  await sees(/^(20:00|8:00\sPM) ·/);
   const stored = (await member.store.list(schedules)).map(({ data }) => data);
   expect([today, addDays(today, 1)].map((day) => dosesOn(stored, day).map(({ time }) => time))).toEqual([
     ['08:00', '20:00'],

@@ -44,11 +44,12 @@ export function Button({
         {
           minHeight: fill ? TAP_SIZE + 4 : TAP_SIZE,
           minWidth: TAP_SIZE,
+          maxWidth: '100%',
           flexDirection: 'row',
           alignItems: 'center',
           justifyContent: 'center',
           gap: space(2),
-          paddingHorizontal: space(fill ? 4 : 1),
+          paddingHorizontal: space(fill ? 3 : 1),
           paddingVertical: space(2),
           borderRadius: radius.control,
           backgroundColor: fill && colors[fill],

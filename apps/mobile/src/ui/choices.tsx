@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, Pressable, View, type ViewStyle } from 'react-native';
+import { arrowKeys } from './focus';
 import { Icon, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Caption, Text } from './text';
 import { Labelled } from './text-field';
-import { pressedStyle, radius, space, TAP_SIZE, useColors, type Color } from './theme';
+import { useTextScale } from './text-scale';
+import { LARGE_TEXT, pressedStyle, radius, space, TAP_SIZE, useColors, type Color } from './theme';
 
 interface ToggleProps {
   role: 'radio' | 'checkbox';
@@ -12,6 +14,8 @@ interface ToggleProps {
   checked: boolean;
   onPress: () => void;
   disabled?: boolean;
+  /** In a radio group, Tab stops at one option and the arrows reach the rest. */
+  tabIndex?: 0 | -1;
   style: ViewStyle;
   children: ReactNode;
 }
@@ -66,6 +70,7 @@ interface CheckboxProps {
   onChange: (value: boolean) => void;
   disabled?: boolean;
   role?: ToggleProps['role'];
+  tabIndex?: ToggleProps['tabIndex'];
 }
 
 export const Checkbox = ({
@@ -75,9 +80,11 @@ export const Checkbox = ({
   onChange,
   disabled,
   role = 'checkbox',
+  tabIndex,
 }: CheckboxProps): ReactElement => (
   <Toggle
     role={role}
+    tabIndex={tabIndex}
     label={detail ? `${label}, ${detail}` : label}
     checked={value}
     disabled={disabled}
@@ -106,9 +113,22 @@ interface ChoiceProps<Value> {
   value: Value | undefined;
   onChange: (value: Value) => void;
   error?: string;
-  /** For a switch between views, whose label only screen readers need. */
+  /** For a switch between views, whose label only screen readers need. Arrow keys move in it, and Space chooses. */
   bare?: boolean;
 }
+
+const tabIndexIn = <Value,>(
+  options: readonly Option<Value>[],
+  value: Value | undefined,
+  place: number,
+): 0 | -1 =>
+  place ===
+  Math.max(
+    0,
+    options.findIndex((option) => option.value === value),
+  )
+    ? 0
+    : -1;
 
 export const RadioList = <Value,>({
   label,
@@ -118,9 +138,10 @@ export const RadioList = <Value,>({
   error,
 }: ChoiceProps<Value>): ReactElement => (
   <Labelled label={label} error={error}>
-    <View role="radiogroup" aria-label={label}>
-      {options.map((option) => (
+    <View role="radiogroup" aria-label={label} {...arrowKeys(true)}>
+      {options.map((option, place) => (
         <Checkbox
+          tabIndex={tabIndexIn(options, value, place)}
           key={String(option.value)}
           role="radio"
           label={option.label}
@@ -138,29 +159,34 @@ export function Chip({
   icon,
   color = 'action',
   checked,
+  style,
   ...rest
-}: Omit<Option<never>, 'value'> & Pick<ToggleProps, 'role' | 'checked' | 'onPress'>): ReactElement {
+}: Omit<Option<never>, 'value'> &
+  Pick<ToggleProps, 'role' | 'checked' | 'onPress' | 'tabIndex'> & { style?: ViewStyle }): ReactElement {
   const colors = useColors();
+  const shownIcon = useTextScale() < LARGE_TEXT ? icon : undefined;
   return (
     <Toggle
       role={rest.role}
+      tabIndex={rest.tabIndex}
       onPress={rest.onPress}
       label={label}
       checked={checked}
       style={{
         flexGrow: 1,
         // Chips with icons come in sixes, and make an even grid.
-        ...(icon && { minWidth: '30%', paddingVertical: space(1), flexDirection: 'column' }),
+        ...(shownIcon && { flexBasis: '30%', paddingVertical: space(1), flexDirection: 'column' }),
         maxWidth: '100%',
         justifyContent: 'center',
         gap: 2,
-        paddingHorizontal: space(icon ? 1 : 3),
+        paddingHorizontal: space(shownIcon ? 0.5 : 2),
         borderRadius: radius.control,
         backgroundColor: colors[checked ? color : 'sunken'],
+        ...style,
       }}
     >
-      {icon && <Icon name={icon} size={16} color={checked ? 'onAction' : color} />}
-      <Text size="small" bold color={checked ? 'onAction' : 'text'}>
+      {shownIcon && <Icon name={shownIcon} size={16} color={checked ? 'onAction' : color} />}
+      <Text size="small" bold centered color={checked ? 'onAction' : 'text'}>
         {label}
       </Text>
     </Toggle>
@@ -176,9 +202,16 @@ export function Chips<Value>({
   bare,
 }: ChoiceProps<Value>): ReactElement {
   const chips = (
-    <Row wrap role="radiogroup" aria-label={label}>
-      {options.map((option) => (
+    <Row
+      wrap
+      role="radiogroup"
+      aria-label={label}
+      {...arrowKeys(!bare)}
+      style={{ alignItems: 'stretch', maxWidth: '100%' }}
+    >
+      {options.map((option, place) => (
         <Chip
+          tabIndex={tabIndexIn(options, value, place)}
           key={String(option.value)}
           {...option}
           role="radio"

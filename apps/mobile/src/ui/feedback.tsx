@@ -4,19 +4,22 @@ import { t } from '@/platform/i18n';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Text } from './text';
-import { radius, space, tones, useColors, type Color, type Tone } from './theme';
+import { useTextScale } from './text-scale';
+import { LARGE_TEXT, radius, space, tones, useColors, type Color, type Tone } from './theme';
 
 interface NoticeProps {
   tone?: Tone;
+  icon?: IconName;
   title?: string;
   text: string | undefined;
   children?: ReactNode;
 }
 
 /** Shows nothing without text. */
-export function Notice({ tone = 'neutral', title, text, children }: NoticeProps): ReactElement | null {
+export function Notice({ tone = 'neutral', icon, title, text, children }: NoticeProps): ReactElement | null {
   const { ink, tint } = tones[tone];
   const backgroundColor = useColors()[tint];
+  const hasIcon = useTextScale() < LARGE_TEXT;
   if (!text) return null;
   return (
     <Stack
@@ -25,7 +28,12 @@ export function Notice({ tone = 'neutral', title, text, children }: NoticeProps)
       style={{ padding: space(3), borderRadius: radius.control, backgroundColor }}
     >
       <Row style={{ alignItems: 'flex-start' }}>
-        <Icon name={tone === 'good' ? 'check' : tone === 'neutral' ? 'info' : 'circleAlert'} color={ink} />
+        {hasIcon && (
+          <Icon
+            name={icon ?? (tone === 'good' ? 'check' : tone === 'neutral' ? 'info' : 'circleAlert')}
+            color={ink}
+          />
+        )}
         <Stack gap={1} grow>
           {title ? (
             <Text bold color={ink}>
@@ -125,6 +133,6 @@ export const EmptyState = ({
         {text}
       </Text>
     ) : null}
-    {children}
+    {children ? <Stack style={{ maxWidth: '100%', paddingTop: space(2) }}>{children}</Stack> : null}
   </Stack>
 );

@@ -1,11 +1,15 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import { useAction } from '@/platform/action';
 import type { Wording } from '@/platform/errors';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { t } from '@/platform/i18n';
 import { Button } from './button';
 import { Failure } from './feedback';
+import { focusFirstProblem } from './focus';
 import { Sheet } from './sheet';
+
+const isWeb = Platform.OS === 'web';
 
 export type Problems<Values> = Partial<Record<keyof Values, string>>;
 export type Reading<Values, Result> = { result: Result } | { problems: Problems<Values> };
@@ -22,7 +26,14 @@ export interface Fields<Values> {
   values: Values;
   field: <Name extends keyof Values & string>(
     name: Name,
-  ) => { value: Values[Name]; onChange: (value: Values[Name]) => void; error: string | undefined };
+  ) => {
+    value: Values[Name];
+    onChange: (value: Values[Name]) => void;
+    error: string | undefined;
+    onSubmitEditing?: () => void;
+  };
+  /** Hides the problems until the next attempt to save. */
+  forgive: () => void;
   submit: () => void;
   busy: boolean;
   changed: boolean;
@@ -39,11 +50,12 @@ export function useFields<Values extends object, Result>({
 }: Options<Values, Result>): Fields<Values> {
   const form = useForm({ defaultValues: initial });
   const values = useStore(form.store, (state) => state.values);
-  const attempted = useStore(form.store, (state) => state.submissionAttempts > 0);
+  const [attempted, setAttempted] = useState(false);
   const saving = useAction(async () => {
-    await form.handleSubmit();
     const reading = read(form.state.values);
-    if ('result' in reading) await save(reading.result);
+    if ('result' in reading) return save(reading.result);
+    setAttempted(true);
+    focusFirstProblem();
   }, wording);
   const reading = attempted ? read(values) : undefined;
   const problems: Problems<Values> = reading && 'problems' in reading ? reading.problems : {};
@@ -53,11 +65,19 @@ export function useFields<Values extends object, Result>({
       value: values[name],
       onChange: (value) => form.setFieldValue(name, value as never),
       error: problems[name],
+      // Enter sends a form in a browser. On a phone it only puts the keyboard away.
+      ...(isWeb && { onSubmitEditing: saving.run }),
     }),
+    forgive: () => setAttempted(false),
     submit: saving.run,
     busy: saving.busy,
     changed: JSON.stringify(values) !== JSON.stringify(initial),
-    error: saving.error,
+    // A browser scrolls to the problem. On a phone it may be out of view.
+    error:
+      saving.error ??
+      (!isWeb && reading && 'problems' in reading
+        ? t('Something above needs correcting.', '위에 고칠 항목이 있어요.')
+        : undefined),
   };
 }
 
@@ -71,7 +91,7 @@ export function unlessProblems<Values, Result>(
 
 interface FormSheetProps {
   title: string;
-  form: Omit<Fields<never>, 'values' | 'field'>;
+  form: Pick<Fields<never>, 'submit' | 'busy' | 'changed' | 'error'>;
   label?: string;
   onClose: () => void;
   children: ReactNode;

@@ -9,6 +9,7 @@ export * from './screen';
 export * from './sheet';
 export * from './text';
 export * from './text-field';
+export * from './text-scale';
 export * from './theme';
 export * from './on-demand';
 export * from './undoable';

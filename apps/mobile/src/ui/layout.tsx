@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { ScrollView, useWindowDimensions, View, type ViewProps } from 'react-native';
 import { Heading } from './text';
+import { useTextScale } from './text-scale';
 import { radius, space, useColors } from './theme';
 
 interface BoxProps extends ViewProps {
@@ -33,14 +34,29 @@ export const Row = ({
 );
 
 /** Fields side by side, which stack when there is no room. */
-export const Columns = ({ children }: { children: ReactNode[] }): ReactElement => (
-  <Row wrap gap={3} style={{ alignItems: 'flex-start' }}>
-    {children.map((child, index) => (
-      <View key={index} style={{ flexGrow: 1, flexBasis: 130 }}>
-        {child}
-      </View>
-    ))}
-  </Row>
+export function Columns({ children }: { children: ReactNode[] }): ReactElement {
+  const flexBasis = 120 * useTextScale();
+  return (
+    <Row wrap gap={3} style={{ alignItems: 'flex-start' }}>
+      {children.map((child, index) => (
+        <View key={index} style={{ flexGrow: 1, flexShrink: 1, flexBasis }}>
+          {child}
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+/** Stays at the foot of a screen or sheet. With large text it scrolls, and so never crowds out the content. */
+export const Footer = ({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    alwaysBounceVertical={false}
+    style={{ flexGrow: 0, flexShrink: 0, maxHeight: useWindowDimensions().height / 2 }}
+    contentContainerStyle={[{ gap: space(2) }, style]}
+  >
+    {children}
+  </ScrollView>
 );
 
 export function Card({
@@ -56,8 +72,9 @@ export function Card({
       style={[{ backgroundColor: useColors().card, borderRadius: radius.card, padding: space(4) }, style]}
     >
       {title ? (
-        <Row spread wrap gap={0}>
-          <Heading>{title}</Heading>
+        // Titles line up from card to card, with or without a button beside them.
+        <Row spread wrap gap={0} style={{ marginVertical: -space(2) }}>
+          <Heading style={{ paddingVertical: space(2), paddingRight: space(2) }}>{title}</Heading>
           {action}
         </Row>
       ) : null}

@@ -4,7 +4,8 @@ import { Pressable, type ViewStyle } from 'react-native';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Row, Stack } from './layout';
 import { Caption, Text } from './text';
-import { pressedStyle, space, TAP_SIZE, type Color } from './theme';
+import { useTextScale } from './text-scale';
+import { LARGE_TEXT, pressedStyle, space, TAP_SIZE, type Color } from './theme';
 
 interface Props {
   title: string;
@@ -15,6 +16,8 @@ interface Props {
   children?: ReactNode;
   href?: Href;
   onPress?: () => void;
+  /** Pressing opens a sheet, which a chevron shows as it does for a link. */
+  opens?: boolean;
 }
 
 const rowStyle: ViewStyle = {
@@ -24,18 +27,19 @@ const rowStyle: ViewStyle = {
   gap: space(3),
 };
 
-export function ListRow({ title, detail, icon, color, children, href, onPress }: Props): ReactElement {
+export function ListRow({ title, detail, icon, color, children, href, onPress, opens }: Props): ReactElement {
+  const scale = useTextScale();
   const content = (
     <>
-      {icon && <IconDisc name={icon} color={color} />}
-      <Row grow wrap spread gap={1}>
-        <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 }}>
+      {icon && scale < LARGE_TEXT && <IconDisc name={icon} color={color} />}
+      <Row grow wrap spread style={{ rowGap: space(1) }}>
+        <Stack gap={0} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 104 * scale }}>
           <Text>{title}</Text>
           {detail ? <Caption>{detail}</Caption> : null}
         </Stack>
         {children}
       </Row>
-      {href ? <Icon name="chevronRight" color="muted" /> : null}
+      {href || opens ? <Icon name="chevronRight" color="muted" /> : null}
     </>
   );
   if (!href && !onPress) return <Row style={rowStyle}>{content}</Row>;

@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View, type HostInstance } from 'react-native';
 import { useAction } from '@/platform/action';
 import { errorText, type Wording } from '@/platform/errors';
 import { t } from '@/platform/i18n';
 import { observable, useObservable } from '@/platform/observable';
 import { Button } from './button';
 import { Failure } from './feedback';
+import { holdsFocus, offerToKeyboard, returnFocus } from './focus';
 import { Row } from './layout';
 import { Sheet } from './sheet';
 import { Text } from './text';
@@ -22,15 +23,21 @@ export const attempt = (work: Promise<unknown>, wording?: Wording): void =>
 export function ToastHost(): ReactElement {
   const shown = useObservable(current);
   const colors = useColors();
+  const area = useRef<HostInstance>(null);
   useEffect(() => {
     if (!shown) return;
     AccessibilityInfo.announceForAccessibility(shown.text);
-    const timer = setTimeout(() => current.set(undefined), shown.undo ? 10_000 : 5000);
-    return () => clearTimeout(timer);
+    offerToKeyboard(area.current);
+    const timer = setInterval(
+      () => holdsFocus(area.current) || current.set(undefined),
+      shown.undo ? 10_000 : 5000,
+    );
+    return () => clearInterval(timer);
   }, [shown]);
   const undo = shown?.undo;
   return (
     <View
+      ref={area}
       role="status"
       style={{
         position: 'absolute',
@@ -43,8 +50,10 @@ export function ToastHost(): ReactElement {
     >
       {shown && (
         <Row
+          wrap
           gap={4}
           style={{
+            rowGap: 0,
             maxWidth: '100%',
             minHeight: TAP_SIZE,
             paddingHorizontal: space(4),
@@ -63,6 +72,7 @@ export function ToastHost(): ReactElement {
               label={t('Undo', '되돌리기')}
               onPress={() => {
                 current.set(undefined);
+                returnFocus();
                 attempt(undo());
               }}
             />

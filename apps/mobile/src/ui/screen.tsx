@@ -1,12 +1,20 @@
 import { router, useFocusEffect, type Href } from 'expo-router';
-import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, View, type RefreshControlProps, type ViewStyle } from 'react-native';
+import { createContext, use, useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  View,
+  type HostInstance,
+  type RefreshControlProps,
+  type ViewStyle,
+} from 'react-native';
 import { describeDocument } from '@/platform/document';
 import { language, t } from '@/platform/i18n';
 import { IconButton } from './button';
 import { Skeleton } from './feedback';
-import { Row, Stack } from './layout';
-import { Heading } from './text';
+import { focusOnArrival } from './focus';
+import { Footer, Row } from './layout';
+import { BAR_GROWTH, Heading, MostGrowth } from './text';
 import { READABLE_WIDTH, space, useColors } from './theme';
 
 /** What pulling a screen down does. */
@@ -23,6 +31,8 @@ export function useRefreshControl(): ReactElement<RefreshControlProps> | undefin
 }
 
 export const readable: ViewStyle = { width: '100%', maxWidth: READABLE_WIDTH, alignSelf: 'center' };
+
+const SKIPPED_BY_TAB: object = { tabIndex: -1 };
 
 export const goBack = (parent: Href): void => (router.canGoBack() ? router.back() : router.replace(parent));
 
@@ -49,8 +59,10 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const refreshControl = useRefreshControl();
   useFocusEffect(useCallback(() => describeDocument(title, language.get()), [title]));
+  const screen = useRef<HostInstance>(null);
+  useFocusEffect(useCallback(() => focusOnArrival(screen.current), []));
   return (
-    <View role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
+    <View ref={screen} role="main" style={{ flex: 1, backgroundColor: useColors().ground }}>
       <Row
         gap={1}
         style={[
@@ -66,10 +78,12 @@ export function Screen({
         {parent ? (
           <IconButton icon="chevronLeft" label={t('Back', '뒤로')} onPress={() => goBack(parent)} />
         ) : null}
-        <Heading level={1} size={parent ? 'heading' : 'title'} style={{ flex: 1 }}>
-          {title}
-        </Heading>
-        {actions}
+        <MostGrowth value={BAR_GROWTH}>
+          <Heading level={1} {...SKIPPED_BY_TAB} size={parent ? 'heading' : 'title'} style={{ flex: 1 }}>
+            {title}
+          </Heading>
+          {actions}
+        </MostGrowth>
       </Row>
       {fill && !loading ? (
         <View style={[readable, { flex: 1 }]}>{children}</View>
@@ -84,9 +98,9 @@ export function Screen({
         </ScrollView>
       )}
       {footer && !loading ? (
-        <Stack gap={2} style={[readable, { paddingHorizontal: space(4), paddingVertical: space(3) }]}>
+        <Footer style={[readable, { paddingHorizontal: space(4), paddingVertical: space(3) }]}>
           {footer}
-        </Stack>
+        </Footer>
       ) : null}
     </View>
   );

@@ -1,11 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/platform/i18n';
 import { Button, IconButton } from './button';
 import { Notice } from './feedback';
-import { Row, Stack } from './layout';
-import { Heading } from './text';
+import { returnFocus } from './focus';
+import { Footer, Row } from './layout';
+import { BAR_GROWTH, Heading, MostGrowth } from './text';
 import { radius, space, useColors, useIsWide } from './theme';
 
 interface Props {
@@ -23,7 +24,8 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const [asking, setAsking] = useState(false);
-  const close = (): void => (changed ? setAsking(true) : onClose());
+  const close = (): void => (changed ? setAsking(!asking) : onClose());
+  useEffect(() => returnFocus, []);
   const lowerCorner = isWide ? radius.card : 0;
   return (
     <Modal
@@ -62,17 +64,19 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
           }}
         >
           <Row spread style={{ paddingVertical: space(2), paddingRight: space(2), paddingLeft: space(4) }}>
-            <Heading>{title}</Heading>
+            <MostGrowth value={BAR_GROWTH}>
+              <Heading>{title}</Heading>
+            </MostGrowth>
             <IconButton icon="x" label={t('Close', '닫기')} onPress={close} />
           </Row>
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ padding: space(4), paddingTop: space(1), gap: space(4) }}
+            contentContainerStyle={{ padding: space(4), paddingVertical: space(2), gap: space(4) }}
           >
             {children}
           </ScrollView>
-          <Stack gap={2} style={{ padding: space(4), paddingTop: 0 }}>
+          <Footer style={{ padding: space(4), paddingTop: space(2) }}>
             {asking ? (
               <Notice tone="caution" text={t('Discard what you entered?', '입력한 내용을 버릴까요?')}>
                 <Button label={t('Keep editing', '계속 입력')} onPress={() => setAsking(false)} />
@@ -81,7 +85,7 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
             ) : (
               footer
             )}
-          </Stack>
+          </Footer>
         </View>
       </KeyboardAvoidingView>
     </Modal>

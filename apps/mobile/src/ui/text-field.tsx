@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { TextInput, type TextInputProps, type TextStyle } from 'react-native';
+import { Platform, TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { Stack } from './layout';
 import { Caption, fontOf, Text } from './text';
 import { radius, space, TAP_SIZE, useColors } from './theme';
@@ -10,6 +10,13 @@ interface LabelProps {
   error?: string;
 }
 
+export const Problem = ({ text }: { text: string | undefined }): ReactElement | null =>
+  text ? (
+    <Text role="alert" size="small" color="risk">
+      {text}
+    </Text>
+  ) : null;
+
 export const Labelled = ({
   label,
   hint,
@@ -19,13 +26,7 @@ export const Labelled = ({
   <Stack gap={1}>
     <Text bold>{label}</Text>
     {children}
-    {error ? (
-      <Text role="alert" size="small" color="risk">
-        {error}
-      </Text>
-    ) : hint ? (
-      <Caption>{hint}</Caption>
-    ) : null}
+    {error ? <Problem text={error} /> : hint ? <Caption>{hint}</Caption> : null}
   </Stack>
 );
 
@@ -61,6 +62,8 @@ export function TextField({
   return (
     <Labelled label={label} hint={hint} error={error}>
       <TextInput
+        // Enter must not cost a keyboard user their place.
+        blurOnSubmit={Platform.OS === 'web' ? false : undefined}
         {...input}
         aria-label={label}
         aria-invalid={Boolean(error)}

@@ -1,20 +1,25 @@
-import type { ReactElement } from 'react';
-import { Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { createContext, use, type ReactElement } from 'react';
+import { Text as NativeText, Platform, View, type TextProps, type TextStyle } from 'react-native';
 import { useColors, type Color } from './theme';
 
+/** Size, line height and the most growth. Text that is large already grows less, as the phones' own does. */
 const SIZES = {
-  small: [13, 18],
-  body: [16, 22],
-  heading: [20, 26],
-  title: [28, 34],
-  figure: [40, 46],
+  small: [13, 18, 3],
+  body: [16, 22, 3],
+  heading: [20, 26, 1.7],
+  title: [28, 34, 1.4],
+  figure: [40, 46, 1.4],
 } as const;
 export type TextSize = keyof typeof SIZES;
 
+/** Limits the growth of text in bars that never scroll away, so that they leave room for the content. */
+export const MostGrowth = createContext(Infinity);
+export const BAR_GROWTH = 1.3;
+
 /** On the web in rem, so that it follows the browser's text size as it follows a phone's. */
-export function fontOf(size: TextSize): TextStyle {
+export function fontOf(size: TextSize, growth: number = SIZES[size][2]): TextStyle {
   const [fontSize, lineHeight] = SIZES[size].map((pixels) =>
-    Platform.OS === 'web' ? `${pixels / 16}rem` : pixels,
+    Platform.OS === 'web' ? `min(${pixels / 16}rem, ${pixels * growth}px)` : pixels,
   );
   return { fontSize, lineHeight, fontVariant: ['tabular-nums'] } as TextStyle;
 }
@@ -33,8 +38,11 @@ export function Text({ size = 'body', color = 'text', bold, centered, style, ...
     fontWeight: isBold ? '600' : '400',
     textAlign: centered ? 'center' : undefined,
     flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
   };
-  return <NativeText {...rest} style={[fontOf(size), look, style]} />;
+  const growth = Math.min(SIZES[size][2], use(MostGrowth));
+  return <NativeText {...rest} maxFontSizeMultiplier={growth} style={[fontOf(size, growth), look, style]} />;
 }
 
 export const Caption = (props: Props): ReactElement => <Text size="small" color="muted" {...props} />;
@@ -53,8 +61,14 @@ export const Figure = ({
   unit?: string;
   size?: TextSize;
 }): ReactElement => (
-  <Text size={size} bold>
-    {value}
-    {unit ? <Text size={size === 'figure' ? 'body' : 'small'} color="muted">{` ${unit}`}</Text> : null}
-  </Text>
+  <View accessible style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', flexShrink: 1 }}>
+    <Text size={size} bold>
+      {unit ? `${value} ` : value}
+    </Text>
+    {unit ? (
+      <Text size={size === 'figure' ? 'body' : 'small'} color="muted">
+        {unit}
+      </Text>
+    ) : null}
+  </View>
 );

@@ -1,4 +1,5 @@
 import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useTextScale } from './text-scale';
 
 const light = {
   ground: '#F7F5F0',
@@ -68,7 +69,12 @@ export const tones: Record<Tone, { ink: Color; tint: Color }> = {
 export const space = (steps: number): number => steps * 4;
 export const radius = { card: 16, control: 12, round: 999 } as const;
 export const TAP_SIZE = 44;
+/** From this text scale on, icons give their room to the words. */
+export const LARGE_TEXT = 1.5;
 export const READABLE_WIDTH = 720;
 export const pressedStyle = { opacity: 0.6 } as const;
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+
+/** The window's width as text finds it: half as much when text is twice as large. */
+export const useRoom = (): number => useWindowDimensions().width / useTextScale();

@@ -4,6 +4,7 @@ import { formatWhen, t } from '@/platform/i18n';
 import { Chip } from './choices';
 import { Row } from './layout';
 import { Labelled } from './text-field';
+import { useRoom } from './theme';
 
 export const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const A_MONDAY = '2024-01-01';
@@ -16,7 +17,7 @@ export const describeDays = (days: number[]): string =>
 export const daysProblem = (days: number[]): string | undefined =>
   days.length > 0 ? undefined : t('Choose at least one day.', '요일을 하나 이상 골라 주세요.');
 
-export const WeekdayField = ({
+export function WeekdayField({
   value,
   onChange,
   error,
@@ -24,18 +25,22 @@ export const WeekdayField = ({
   value: number[];
   onChange: (days: number[]) => void;
   error?: string;
-}): ReactElement => (
-  <Labelled label={t('Days', '요일')} error={error}>
-    <Row wrap gap={1}>
-      {EVERY_DAY.map((day) => (
-        <Chip
-          key={day}
-          role="checkbox"
-          label={weekdayName(day)}
-          checked={value.includes(day)}
-          onPress={() => onChange(EVERY_DAY.filter((other) => value.includes(other) !== (other === day)))}
-        />
-      ))}
-    </Row>
-  </Labelled>
-);
+}): ReactElement {
+  const size = useRoom() < 364 ? ({ flexGrow: 0, flexBasis: '23.5%' } as const) : { flexBasis: 0 };
+  return (
+    <Labelled label={t('Days', '요일')} error={error}>
+      <Row wrap gap={1}>
+        {EVERY_DAY.map((day) => (
+          <Chip
+            key={day}
+            role="checkbox"
+            label={weekdayName(day)}
+            checked={value.includes(day)}
+            style={{ ...size, paddingHorizontal: 0 }}
+            onPress={() => onChange(EVERY_DAY.filter((other) => value.includes(other) !== (other === day)))}
+          />
+        ))}
+      </Row>
+    </Labelled>
+  );
+}

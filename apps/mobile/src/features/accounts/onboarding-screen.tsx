@@ -1,47 +1,43 @@
 import { completeOnboarding } from '@campus/contract/accounts';
-import { consentVersions, defaultPreferences } from '@campus/domain/accounts';
-import { useState, type ReactElement } from 'react';
+import { consentVersions, defaultPreferences, type Profile } from '@campus/domain/accounts';
+import type { ReactElement } from 'react';
 import { useApi } from '@/platform/data';
-import { t } from '@/platform/i18n';
+import { chosenLanguage, t } from '@/platform/i18n';
 import { endSession, updateAccount } from '@/platform/session';
-import { Button, Card, Checkbox, Failure, Screen, Text } from '@/ui';
-import { useFields } from '@/ui/form';
+import { Button, Card, Checkbox, Failure, Problem, Screen, Stack, Text } from '@/ui';
+import { useFields, type Reading } from '@/ui/form';
 import { processingTerms } from './processing-terms';
-import { ProfileFields, readProfile, typedProfile } from './profile-fields';
+import { ProfileFields, readProfile, typedProfile, type TypedProfile } from './profile-fields';
+
+type Typed = TypedProfile & { agreed: boolean };
 
 export default function OnboardingScreen(): ReactElement {
   const api = useApi();
-  const [agreed, setAgreed] = useState(false);
-  const [isUnagreed, setIsUnagreed] = useState(false);
   const form = useFields({
-    initial: typedProfile(),
-    read: (typed) => readProfile(typed, new Date().getFullYear()),
+    initial: { ...typedProfile(), agreed: false },
+    read({ agreed, ...typed }): Reading<Typed, Profile> {
+      const reading = readProfile(typed, new Date().getFullYear());
+      if (agreed) return reading;
+      const problem = t('To continue, tick this box.', '계속하려면 동의 항목을 선택해 주세요.');
+      return { problems: { ...('problems' in reading && reading.problems), agreed: problem } };
+    },
     async save(profile) {
-      setIsUnagreed(!agreed);
-      if (!agreed) return;
+      const preferences = { ...defaultPreferences, language: chosenLanguage() };
       await updateAccount(
         await api(completeOnboarding, {
-          body: { profile, preferences: defaultPreferences, consentVersion: consentVersions.processing },
+          body: { profile, preferences, consentVersion: consentVersions.processing },
         }),
       );
     },
   });
+  const consent = form.field('agreed');
   return (
     <Screen
       title={t('Welcome', '환영해요')}
       actions={<Button kind="plain" label={t('Sign out', '로그아웃')} onPress={() => void endSession()} />}
       footer={
         <>
-          <Failure
-            text={
-              isUnagreed && !agreed
-                ? t(
-                    'To continue, tick the box under “Your health data”.',
-                    '계속하려면 ‘건강 정보’의 동의 항목을 선택해 주세요.',
-                  )
-                : form.error
-            }
-          />
+          <Failure text={form.error} />
           <Button label={t('Get started', '시작하기')} busy={form.busy} onPress={form.submit} />
         </>
       }
@@ -51,11 +47,13 @@ export default function OnboardingScreen(): ReactElement {
       </Card>
       <Card title={t('Your health data', '건강 정보')}>
         <Text>{processingTerms()}</Text>
-        <Checkbox
-          label={t('I agree to the processing of my health data', '건강 정보 처리에 동의해요')}
-          value={agreed}
-          onChange={setAgreed}
-        />
+        <Stack gap={1}>
+          <Checkbox
+            label={t('I agree to the processing of my health data', '건강 정보 처리에 동의해요')}
+            {...consent}
+          />
+          <Problem text={consent.error} />
+        </Stack>
       </Card>
     </Screen>
   );

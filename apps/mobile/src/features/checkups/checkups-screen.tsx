@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { useConsent, usePreferences } from '@/features/accounts';
 import { useOnline, useRows } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
-import { Button, Card, Columns, Confirm, EmptyState, ListRow, Screen, Stack } from '@/ui';
+import { Button, Card, Columns, Confirm, EmptyState, IconButton, ListRow, Screen, Stack } from '@/ui';
 import { CheckupSheet } from './checkup-sheet';
 import { IndicatorRow } from './lens';
 import { LinkFailure, useLinking } from './linking';
@@ -28,9 +28,35 @@ export default function CheckupsScreen(): ReactElement {
   };
 
   return (
-    <Screen title={t('Checkup history', '검진 기록')} parent="/health" loading={isLoading}>
-      <Card gap={2}>
-        {all.length === 0 && (
+    <Screen
+      title={t('Checkup history', '검진 기록')}
+      parent="/health"
+      loading={isLoading}
+      actions={
+        <IconButton
+          icon="fileUp"
+          label={t('Import a file', '파일 가져오기')}
+          onPress={() => router.push('/import')}
+        />
+      }
+      footer={
+        <>
+          <LinkFailure error={linking.error} />
+          <Columns>
+            <Button
+              kind={consent.given && all.length > 0 ? 'secondary' : 'primary'}
+              label={t('Link records', '검진 기록 연동')}
+              disabled={!online}
+              busy={linking.busy}
+              onPress={() => (consent.given ? linking.run() : setSheet('consent'))}
+            />
+            <Button kind="secondary" label={t('Add manually', '직접 추가')} onPress={() => setSheet('add')} />
+          </Columns>
+        </>
+      }
+    >
+      {all.length === 0 && (
+        <Card>
           <EmptyState
             icon="stethoscope"
             title={t(
@@ -42,24 +68,8 @@ export default function CheckupsScreen(): ReactElement {
               '10년 동안 수치가 어떻게 변했는지 볼 수 있어요.',
             )}
           />
-        )}
-        <Button
-          icon="link"
-          label={t('Link records', '검진 기록 연동')}
-          disabled={!online}
-          busy={linking.busy}
-          onPress={() => (consent.given ? linking.run() : setSheet('consent'))}
-        />
-        <Columns>
-          <Button kind="secondary" label={t('Add manually', '직접 추가')} onPress={() => setSheet('add')} />
-          <Button
-            kind="secondary"
-            label={t('Import a file', '파일 가져오기')}
-            onPress={() => router.push('/import')}
-          />
-        </Columns>
-        <LinkFailure error={linking.error} />
-      </Card>
+        </Card>
+      )}
       <Overview checkups={all} />
       {all.length > 0 && (
         <>

@@ -16,7 +16,7 @@ import type { ReactElement } from 'react';
 import { usePreferences, useProfile } from '@/features/accounts';
 import { useRow, useRows, type Live } from '@/platform/data';
 import { formatNumber, said, t } from '@/platform/i18n';
-import { Badge, ListRow } from '@/ui';
+import { Badge, Figure, ListRow, Stack } from '@/ui';
 
 export const useLens = (): Lens => ({
   ranges: useRow(referenceRanges, RANGES_ID).data ?? defaultRanges,
@@ -88,16 +88,20 @@ export function IndicatorRow({
 }): ReactElement {
   const lens = useLens();
   const flag = flagText(lens, code, latest);
-  const detail = [formatValue(lens, code, latest.value), changeText(lens, code, latest, before)]
-    .filter(Boolean)
-    .join(', ');
   return (
     <ListRow
       title={nameOf(code, latest.fastingUnknown)}
-      detail={detail}
+      detail={changeText(lens, code, latest, before)}
       href={`/checkups/indicators/${code}`}
     >
-      {flag && <Badge tone={flag.color} label={flag.text} />}
+      <Stack gap={0} style={{ alignItems: 'flex-end', maxWidth: '100%' }}>
+        <Figure
+          size="heading"
+          value={formatNumber(shownValue(lens, code, latest.value), 2)}
+          unit={shownUnit(lens, code)}
+        />
+        {flag && <Badge tone={flag.color} label={flag.text} />}
+      </Stack>
     </ListRow>
   );
 }

@@ -90,7 +90,7 @@ export function Overview({ checkups }: { checkups: Checkup[] }): ReactElement | 
           <ListRow
             key={code}
             icon="chartLine"
-            color="caution"
+            color="muted"
             title={nameOf(code)}
             href={`/checkups/indicators/${code}`}
             detail={

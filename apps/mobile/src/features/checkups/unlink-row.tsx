@@ -13,7 +13,7 @@ export function UnlinkRow(): ReactElement | null {
   if (!given && !hasLinked && !asking) return null;
   return (
     <>
-      <ListRow icon="link" title={title} onPress={() => setAsking(true)} />
+      <ListRow icon="link" title={title} opens onPress={() => setAsking(true)} />
       {asking && (
         <Confirm
           danger

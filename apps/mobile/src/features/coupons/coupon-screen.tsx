@@ -19,7 +19,7 @@ function QrCode({ text }: { text: string }): ReactElement {
     .join('');
   return (
     <View accessible role="img" aria-label={t('QR code', 'QR 코드')}>
-      <Svg width={232} height={232} viewBox={`0 0 ${size} ${size}`}>
+      <Svg width={216} height={216} viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} rx={1} fill={printColors.card} />
         <Path d={modules} fill={printColors.text} />
       </Svg>
@@ -100,6 +100,10 @@ export default function CouponScreen(): ReactElement {
         <EmptyState
           icon="ticket"
           title={t('This coupon has not reached this device', '이 기기에 아직 없는 쿠폰이에요')}
+          text={t(
+            'If you have just redeemed it, it shows here as soon as the connection allows.',
+            '방금 교환했다면 연결되는 대로 여기에 표시돼요.',
+          )}
         />
       )}
       {asking && (

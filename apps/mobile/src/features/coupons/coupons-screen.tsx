@@ -3,15 +3,19 @@ import { coupons, redeemCoupon, redemptions } from '@campus/contract/coupons';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { BalanceFigure } from '@/features/points';
-import { newId, useApi, useNow, useRows, useStore, useSync } from '@/platform/data';
+import { newId, useApi, useBalance, useNow, useRows, useStore, useSync } from '@/platform/data';
 import { formatDays, formatNumber, formatPoints, formatWhen, said, t } from '@/platform/i18n';
 import { Badge, Button, Card, Confirm, EmptyState, ListRow, Screen } from '@/ui';
 import { statusAt, statusNames } from './status';
 
 const PAST_SHOWN = 20;
 
+const until = (expiry: number): string =>
+  t(`until ${formatWhen(expiry, 'moment')}`, `${formatWhen(expiry, 'moment')}까지`);
+
 export default function CouponsScreen(): ReactElement {
   const [api, store, now] = [useApi(), useStore(), useNow()];
+  const balance = useBalance();
   const { online, syncNow } = useSync();
   const { data: catalogue, isLoading } = useRows(coupons);
   const own = useRows(redemptions, { order: 'desc', limit: 100 + PAST_SHOWN }).data.map((row) => ({
@@ -50,7 +54,7 @@ export default function CouponsScreen(): ReactElement {
             icon="ticket"
             color={status === 'issued' ? 'action' : 'muted'}
             title={said(data.item)}
-            detail={`${data.storeName} · ${formatWhen(data.usedAt ?? data.expiresAt, 'moment')}`}
+            detail={`${data.storeName} · ${status === 'issued' ? until(data.expiresAt) : formatWhen(data.usedAt ?? data.expiresAt, 'moment')}`}
             href={{ pathname: '/coupons/[id]', params: { id } }}
           >
             <Badge tone={status === 'issued' ? 'good' : 'neutral'} label={statusNames()[status]} />
@@ -114,7 +118,10 @@ export default function CouponsScreen(): ReactElement {
           onConfirm={() => redeem(chosen.id, chosen.data.cost)}
           onClose={() => setChosenId(undefined)}
           wording={{
-            not_enough_points: t('Not enough points', '포인트가 부족해요'),
+            not_enough_points: t(
+              `Not enough points. You have ${formatPoints(balance)}; records, lessons and missions earn more.`,
+              `포인트가 부족해요. 지금 ${formatPoints(balance)}가 있고, 기록과 학습, 미션으로 더 모을 수 있어요.`,
+            ),
             out_of_stock: t(
               'This has sold out. No points were taken.',
               '품절됐어요. 포인트는 차감되지 않았어요.',

@@ -20,11 +20,10 @@ function detailOf({ portion, portionG, carbsG, gi, giEstimate }: Food): string {
 
 export function FoodSearch({
   label,
-  autoFocus,
   onPick,
 }: {
   label: string;
-  autoFocus?: boolean;
+
   onPick: (food: Food) => void;
 }): ReactElement {
   const catalogue = useCatalogue();
@@ -41,8 +40,9 @@ export function FoodSearch({
       <TextField
         label={label}
         placeholder={t('Gimbap, banana, cola…', '김밥, 바나나, ㄱㅂ…')}
-        autoFocus={autoFocus}
+
         autoCorrect={false}
+
         maxLength={60}
         value={query}
         onChange={setQuery}

@@ -29,7 +29,7 @@ import {
   Text,
   toast,
 } from '@/ui';
-import { answerText, countsText, fileProblems, periodText, questionText } from './wording';
+import { answerText, countsText, fileProblems, periodText, questionText, sourcesText } from './wording';
 
 type Step =
   | { question: z.infer<typeof questionSchema>; answers: ImportAnswers }
@@ -38,7 +38,7 @@ type Step =
 
 const PreviewCard = ({ preview }: { preview: ImportPreview }): ReactElement => (
   <Card title={t('Preview', '미리 보기')}>
-    <Caption>{[preview.sources.join(', '), periodText(preview)].filter(Boolean).join(' · ')}</Caption>
+    <Caption>{[sourcesText(preview.sources), periodText(preview)].filter(Boolean).join(' · ')}</Caption>
     {countsText(preview.counts).map((line) => (
       <Text key={line} bold>
         {line}
@@ -194,7 +194,7 @@ export default function ImportScreen(): ReactElement {
           {past.map(({ id, data }) => (
             <ListRow
               key={id}
-              title={data.sources.join(', ')}
+              title={sourcesText(data.sources)}
               detail={[...countsText(data.counts), periodText(data)].join(' · ')}
             >
               {data.state !== 'imported' && (

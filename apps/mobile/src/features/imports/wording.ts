@@ -48,5 +48,10 @@ export function countsText(counts: ImportPreview['counts']): string[] {
   return Object.entries(counts).map(([kind, count]) => `${names[kind]}: ${formatNumber(count)}`);
 }
 
+export const sourcesText = (sources: string[]): string =>
+  sources.map((name) => (name === 'Spreadsheet' ? t(name, '스프레드시트') : name)).join(', ');
+
 export const periodText = ({ firstDate, lastDate }: Pick<ImportPreview, 'firstDate' | 'lastDate'>): string =>
-  firstDate && lastDate ? `${formatWhen(firstDate)} – ${formatWhen(lastDate)}` : '';
+  firstDate && lastDate
+    ? [...new Set([firstDate, lastDate])].map((date) => formatWhen(date)).join(' – ')
+    : '';

@@ -1,7 +1,7 @@
 import { completeLesson, lessonCompletions, lessons } from '@campus/contract/lessons';
 import { lessonPage } from '@campus/domain/lesson-page';
 import { lessonLimits, type Lesson } from '@campus/domain/lessons';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useDraft, useOnline, useRow, useServerAction } from '@/platform/data';
 import { formatPoints, language, said, t } from '@/platform/i18n';
@@ -113,11 +113,18 @@ export default function LessonScreen(): ReactElement {
   const { ground, text, line, action, actionTint } = useColors();
   const [answering, setAnswering] = useState(false);
   const footer = completion ? (
-    <Notice
-      tone="good"
-      title={`+${formatPoints(completion.points)}`}
-      text={completion.reflection ?? t('Lesson complete', '학습을 마쳤어요')}
-    />
+    <>
+      <Notice
+        tone="good"
+        title={`+${formatPoints(completion.points)}`}
+        text={completion.reflection ?? t('Lesson complete', '학습을 마쳤어요')}
+      />
+      <Button
+        kind="secondary"
+        label={t('More lessons', '다른 학습 보기')}
+        onPress={() => router.dismissTo('/lessons')}
+      />
+    </>
   ) : (
     lesson && (
       <Button

@@ -32,10 +32,11 @@ export default function LessonsScreen(): ReactElement {
         {shown.length === 0 && (
           <EmptyState
             icon="bookOpen"
-            title={t(
-              'No lessons here yet – try another group',
-              '아직 학습이 없어요. 다른 분야를 골라 보세요',
-            )}
+            title={
+              all.length === 0
+                ? t('No lessons yet – check back soon', '아직 학습이 없어요. 곧 다시 확인해 주세요')
+                : t('No lessons here yet – try another group', '아직 학습이 없어요. 다른 분야를 골라 보세요')
+            }
           />
         )}
       </Card>

@@ -1,11 +1,11 @@
 import type { Row as Stored } from '@campus/contract';
 import { schedules } from '@campus/contract/medications';
 import { latestOfEachCourse, type Schedule } from '@campus/domain/medications';
-import { addDays, timeOfDaySchema, type IsoDate } from '@campus/domain/time';
+import { addDays, localInstant, timeOfDaySchema, type IsoDate } from '@campus/domain/time';
 import { useState, type ReactElement } from 'react';
 import { DoseReminderSwitch } from '@/features/reminders';
 import { newId, useRows, useStore, useToday } from '@/platform/data';
-import { t } from '@/platform/i18n';
+import { formatWhen, t } from '@/platform/i18n';
 import {
   attempt,
   Button,
@@ -141,7 +141,12 @@ function ScheduleSheet({
 export default function MedicationsScreen(): ReactElement {
   const { data, isLoading } = useRows(schedules);
   const latest = latestOfEachCourse(data.map((row) => row.data));
-  const current = data.filter((row) => !row.data.endDate && latest.includes(row.data));
+  const current = data
+    .filter((row) => !row.data.endDate && latest.includes(row.data))
+    .sort((a, b) => a.data.name.localeCompare(b.data.name));
+  const today = useToday();
+  const timesOf = ({ times }: Schedule): string =>
+    times.map((time) => formatWhen(localInstant(today, time), 'time')).join(', ');
   const [sheet, setSheet] = useState<{ editing?: Stored<Schedule> }>();
   return (
     <Screen
@@ -171,7 +176,8 @@ export default function MedicationsScreen(): ReactElement {
             icon="pill"
             color="medication"
             title={[row.data.name, row.data.dose].filter(Boolean).join(' ')}
-            detail={`${row.data.times.join(', ')} · ${describeDays(row.data.days)}`}
+            detail={`${timesOf(row.data)} · ${describeDays(row.data.days)}`}
+            opens
             onPress={() => setSheet({ editing: row })}
           />
         ))}

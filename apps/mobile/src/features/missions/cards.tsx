@@ -7,11 +7,11 @@ import {
   type MissionPhase,
 } from '@campus/domain/missions';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useCampusDay, usePreferences } from '@/features/accounts';
-import { useRows, type Live } from '@/platform/data';
+import { useOnline, useRows, type Live } from '@/platform/data';
 import { formatPoints, formatWhen, said, t } from '@/platform/i18n';
-import { Badge, Button, Card, ListRow, ProgressBar, Stack, Text } from '@/ui';
+import { Badge, Button, Card, ListRow, onDemand, ProgressBar, Stack, Text } from '@/ui';
 
 export interface Listed {
   id: string;
@@ -43,7 +43,13 @@ export function useMissions(): Live<Listed[]> {
 export const periodOf = ({ startDate, endDate }: Mission): string =>
   `${formatWhen(startDate, 'day')} – ${formatWhen(endDate, 'day')}`;
 
-export function MissionRow({ id, mission, phase, checkIns }: Listed): ReactElement {
+export const CheckInSheet = onDemand(() => import('./check-in-sheet'));
+
+export function MissionRow(listed: Listed): ReactElement {
+  const { id, mission, phase, checkIns } = listed;
+  const online = useOnline();
+  const [checking, setChecking] = useState(false);
+  const label = t('Check in', '체크인');
   const today = useCampusDay();
   const own = checkIns && ownProgress(mission, checkIns, today);
   const title = said(mission.title);
@@ -51,20 +57,25 @@ export function MissionRow({ id, mission, phase, checkIns }: Listed): ReactEleme
     ? t(`${own.daysMet} of ${own.days} days`, `${own.days}일 중 ${own.daysMet}일 달성`)
     : t(`up to ${formatPoints(mission.maxPoints)}`, `최대 ${formatPoints(mission.maxPoints)}`);
   return (
-    <Stack gap={1}>
+    <Stack gap={2}>
       <ListRow
         title={title}
         detail={`${periodOf(mission)} · ${state}`}
         href={{ pathname: '/missions/[id]', params: { id } }}
       >
-        {own && phase === 'active' && (
-          <Badge
-            tone={own.metToday ? 'good' : 'neutral'}
-            label={own.metToday ? t('Done today', '오늘 완료') : t('Check in', '체크인')}
-          />
-        )}
+        {phase === 'active' && own?.metToday && <Badge tone="good" label={t('Done today', '오늘 완료')} />}
       </ListRow>
       {own && <ProgressBar label={title} percent={own.percent} />}
+      {phase === 'active' && own && !own.metToday && (
+        <Button
+          kind="secondary"
+          label={label}
+          name={`${label}: ${title}`}
+          disabled={!online}
+          onPress={() => setChecking(true)}
+        />
+      )}
+      {checking && <CheckInSheet {...listed} onClose={() => setChecking(false)} />}
     </Stack>
   );
 }

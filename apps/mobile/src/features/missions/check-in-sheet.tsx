@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 import { useCampus, useCampusDay } from '@/features/accounts';
 import { useApi, useRows, useSync } from '@/platform/data';
 import { formatNumber, said, t } from '@/platform/i18n';
-import { TextField, toast } from '@/ui';
+import { Button, TextField, toast } from '@/ui';
 import { FormSheet, unlessProblems, useFields } from '@/ui/form';
 import type { Listed } from './cards';
 import { missionProblems } from './wording';
@@ -26,7 +26,7 @@ function CheckInForm({
   const api = useApi();
   const { syncNow } = useSync();
   const day = useCampusDay();
-  const target = `${formatNumber(mission.dailyTarget)} ${said(mission.unit)}`;
+  const target = `${formatNumber(mission.dailyTarget)}${t(' ', '')}${said(mission.unit)}`;
   const form = useFields({
     initial: { total: String(Math.max(recorded ?? 0, checkIns?.[day] ?? 0) || '') },
     read({ total }) {
@@ -68,11 +68,22 @@ function CheckInForm({
         onSubmitEditing={form.submit}
         {...form.field('total')}
       />
+      {form.values.total === '' && (
+        <Button
+          kind="secondary"
+          icon="check"
+          label={t('I met the target', '목표를 달성했어요')}
+          onPress={() => {
+            form.field('total').onChange(String(mission.dailyTarget));
+            form.submit();
+          }}
+        />
+      )}
     </FormSheet>
   );
 }
 
-export function CheckInSheet(props: Props): ReactElement | null {
+export default function CheckInSheet(props: Props): ReactElement | null {
   const day = useCampusDay();
   const zone = useCampus()?.timeZone ?? 'UTC';
   const { data, isLoading } = useRows(measurements, {

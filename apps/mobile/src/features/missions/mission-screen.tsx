@@ -19,8 +19,8 @@ import {
   Text,
 } from '@/ui';
 import { Calendar } from './calendar';
-import { periodOf, useMissions, type Listed } from './cards';
-import { CheckInSheet } from './check-in-sheet';
+import { CheckInSheet, periodOf, useMissions, type Listed } from './cards';
+
 import { TeamsCard } from './teams-card';
 import { missionProblems } from './wording';
 
@@ -34,11 +34,11 @@ function MissionDetail(listed: Listed): ReactElement {
   const [checking, setChecking] = useState(false);
   const [soFar, reachable] = [formatPoints(own.pointsSoFar), formatPoints(own.reachablePoints)];
   const together = percentMet(daysMet ?? 0, participants * own.days);
-  const target = `${formatNumber(mission.dailyTarget)} ${said(mission.unit)}`;
+  const target = `${formatNumber(mission.dailyTarget)}${t(' ', '')}${said(mission.unit)}`;
   const outcome =
     phase !== 'closed'
       ? t(
-          `${soFar} so far, and ${reachable} still reachable. Paid when the mission closes.`,
+          `${soFar} so far, of up to ${reachable}. Paid when the mission closes.`,
           `지금까지 ${soFar}, 최대 ${reachable}까지 받을 수 있어요. 미션이 끝나면 지급돼요.`,
         )
       : paid
@@ -46,7 +46,7 @@ function MissionDetail(listed: Listed): ReactElement {
         : t(`${soFar} will be paid shortly.`, `곧 ${soFar}가 지급돼요.`);
   const footer = phase !== 'closed' && (
     <>
-      <Failure text={joining.error} />
+      <Failure text={checkIns ? undefined : joining.error} />
       {checkIns ? (
         <Button
           label={phase === 'active' ? t('Check in', '체크인') : t('You have joined', '참여 신청 완료')}
@@ -118,6 +118,7 @@ function MissionDetail(listed: Listed): ReactElement {
         <TeamsCard
           id={id}
           daysMet={daysMet}
+          mayJoin={!checkIns && phase !== 'closed'}
           mayChange={checkIns !== undefined && phase !== 'closed' && online}
         />
       )}

@@ -1,12 +1,12 @@
 import { formTeam, getTeams, joinTeam, leaveTeam, TEAM_NAME_LENGTH } from '@campus/contract/missions';
 import { spacedCode } from '@campus/domain/codes';
 import { SMALLEST_SHOWN_GROUP } from '@campus/domain/missions';
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useApi } from '@/platform/data';
+import { useApi, useOnline } from '@/platform/data';
 import { errorText } from '@/platform/errors';
 import { counted, t } from '@/platform/i18n';
-import { attempt, Button, Caption, Card, Columns, ListRow, Notice, Text, TextField } from '@/ui';
+import { Button, Caption, Card, Columns, Confirm, ListRow, Notice, Text, TextField } from '@/ui';
 import { FormSheet, unlessProblems, useFields } from '@/ui/form';
 import { missionProblems } from './wording';
 
@@ -58,19 +58,22 @@ function TeamSheet({
 
 export function TeamsCard({
   id,
+  mayJoin,
   mayChange,
   daysMet,
 }: {
   id: string;
+  mayJoin: boolean;
   mayChange: boolean;
   daysMet: number | undefined;
 }): ReactElement {
   const api = useApi();
   const { data, error, refetch } = useQuery({
-    queryKey: ['teams', id, daysMet],
+    queryKey: ['teams', id, daysMet, useOnline()],
+    placeholderData: keepPreviousData,
     queryFn: () => api(getTeams, { params: { id } }),
   });
-  const [sheet, setSheet] = useState<'form' | 'join'>();
+  const [sheet, setSheet] = useState<'form' | 'join' | 'leave'>();
   const own = data?.own;
   return (
     <Card title={t('Teams', '팀')}>
@@ -91,11 +94,7 @@ export function TeamsCard({
             {t(`Code for friends: ${spacedCode(own.code)}`, `초대 코드: ${spacedCode(own.code)}`)}
           </Text>
           {mayChange && (
-            <Button
-              kind="plain"
-              label={t('Leave the team', '팀 나가기')}
-              onPress={() => attempt(api(leaveTeam, { params: { id } }).then(() => refetch()))}
-            />
+            <Button kind="plain" label={t('Leave the team', '팀 나가기')} onPress={() => setSheet('leave')} />
           )}
         </>
       )}
@@ -104,6 +103,14 @@ export function TeamsCard({
           <Button kind="secondary" label={t('Form a team', '팀 만들기')} onPress={() => setSheet('form')} />
           <Button kind="secondary" label={t('Join a team', '팀 참가')} onPress={() => setSheet('join')} />
         </Columns>
+      )}
+      {mayJoin && (
+        <Text>
+          {t(
+            'Join the mission, and you can form or join a team.',
+            '미션에 참여하면 팀을 만들거나 팀에 들어갈 수 있어요.',
+          )}
+        </Text>
       )}
       {data?.ranking.map(({ rank, name, size, percent }, index) => (
         <ListRow key={index} title={`${rank}. ${name}`} detail={counted(size, 'member', 'members', '명')}>
@@ -116,7 +123,19 @@ export function TeamsCard({
           `${SMALLEST_SHOWN_GROUP}명 이상인 팀은 평균 달성률로 순위가 매겨져요. 팀은 포인트에 영향을 주지 않아요.`,
         )}
       </Caption>
-      {sheet && (
+      {sheet === 'leave' && (
+        <Confirm
+          title={t('Leave the team?', '팀에서 나갈까요?')}
+          text={t(
+            'You stay in the mission. To come back, you need the team’s code.',
+            '미션에는 계속 참여해요. 다시 들어오려면 팀 코드가 필요해요.',
+          )}
+          label={t('Leave', '나가기')}
+          onConfirm={() => api(leaveTeam, { params: { id } }).then(() => refetch())}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+      {sheet && sheet !== 'leave' && (
         <TeamSheet
           id={id}
           forming={sheet === 'form'}

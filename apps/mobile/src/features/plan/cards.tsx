@@ -5,15 +5,16 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRow, useStore, useToday } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
-import { attempt, Button, Caption, Card, Checkbox, Text, toast } from '@/ui';
+import { attempt, Button, Caption, Card, Checkbox, space, Stack, Text, toast } from '@/ui';
 import { EVERY_DAY } from '@/ui/weekday-field';
-import { setTick, useWeek } from './week';
+import { setTick, useCopyOfLastWeek, useWeek } from './week';
 
 export function TodayCard(): ReactElement {
   const store = useStore();
   const today = useToday();
   const day = weekdayOf(today);
   const { items, ticks, isLoading } = useWeek(weekStartOf(today));
+  const copy = useCopyOfLastWeek(weekStartOf(today));
   const due = items.filter(({ data }) => data.days.includes(day));
   return (
     <Card
@@ -40,6 +41,15 @@ export function TodayCard(): ReactElement {
             '오늘은 계획이 없어요. 작은 습관 하나를 추가해 보세요.',
           )}
         </Text>
+      )}
+      {items.length === 0 && copy && (
+        <Stack style={{ paddingTop: space(2) }}>
+          <Button
+            kind="secondary"
+            label={t('Keep last week’s plan', '지난주 계획 이어 가기')}
+            onPress={copy}
+          />
+        </Stack>
       )}
     </Card>
   );

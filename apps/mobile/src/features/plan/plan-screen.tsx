@@ -1,13 +1,13 @@
 import type { Row as Stored } from '@campus/contract';
-import { planItems } from '@campus/contract/plan';
-import { canTick, completionOf, planItemId, tickId, type PlanItem } from '@campus/domain/plan';
+
+import { canTick, completionOf, tickId, type PlanItem } from '@campus/domain/plan';
 import { addDays, weekStartOf } from '@campus/domain/time';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
+
 import { useStore, useToday } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
 import {
-  attempt,
   Button,
   Caption,
   Card,
@@ -15,6 +15,7 @@ import {
   EmptyState,
   Figure,
   IconButton,
+  LARGE_TEXT,
   Mark,
   ProgressBar,
   Row,
@@ -23,10 +24,11 @@ import {
   Stack,
   Text,
   Toggle,
+  useTextScale,
 } from '@/ui';
 import { EVERY_DAY, weekdayName } from '@/ui/weekday-field';
 import { ItemSheet } from './item-sheet';
-import { setTick, useWeek } from './week';
+import { setTick, useCopyOfLastWeek, useWeek } from './week';
 
 /** Seven targets of 44 px, and the margins. */
 const GRID_WIDTH = 356;
@@ -42,7 +44,7 @@ function ItemCard({
 }): ReactElement {
   const store = useStore();
   const today = useToday();
-  const { width, fontScale } = useWindowDimensions();
+  const [{ width }, scale] = [useWindowDimensions(), useTextScale()];
   const { text, target, days, weekStart } = item.data;
   const stateOf = (day: number) => ({
     checked: ticks.has(tickId(item.id, day)),
@@ -57,7 +59,7 @@ function ItemCard({
         </Stack>
         <IconButton icon="pencil" color="muted" label={t(`Edit ${text}`, `${text} 수정`)} onPress={onEdit} />
       </Row>
-      {width >= GRID_WIDTH && fontScale < 1.5 ? (
+      {width >= GRID_WIDTH && scale < LARGE_TEXT ? (
         <Row gap={0}>
           {EVERY_DAY.map((day) => {
             const state = stateOf(day);
@@ -105,25 +107,12 @@ function ItemCard({
 }
 
 export default function PlanScreen(): ReactElement {
-  const store = useStore();
   const [offset, setOffset] = useState(0);
   const weekStart = addDays(weekStartOf(useToday()), 7 * offset);
   const { items, ticks, isLoading } = useWeek(weekStart);
-  const uncopied = useWeek(addDays(weekStart, -7)).items.filter(
-    (old) =>
-      !items.some(
-        ({ id, data }) => data.text === old.data.text || id === planItemId(weekStart, old.data.text),
-      ),
-  );
+  const copy = useCopyOfLastWeek(weekStart);
   const [sheet, setSheet] = useState<{ editing?: Stored<PlanItem> }>();
   const { done, scheduled, percent } = completionOf(items, ticks);
-  const copy = (): void =>
-    attempt(
-      store.write(
-        planItems,
-        uncopied.map(({ data }) => ({ id: planItemId(weekStart, data.text), data: { ...data, weekStart } })),
-      ),
-    );
 
   return (
     <Screen
@@ -167,7 +156,7 @@ export default function PlanScreen(): ReactElement {
             )}
           />
         )}
-        {uncopied.length > 0 && offset >= 0 && (
+        {copy && offset >= 0 && (
           <Button kind="secondary" label={t('Copy last week', '지난주 계획 복사')} onPress={copy} />
         )}
       </Card>

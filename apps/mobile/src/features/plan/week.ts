@@ -1,9 +1,9 @@
 import type { Row } from '@campus/contract';
 import { planItems, planTicks } from '@campus/contract/plan';
-import { tickId, type PlanItem } from '@campus/domain/plan';
+import { planItemId, tickId, type PlanItem } from '@campus/domain/plan';
 import { addDays, dayNumber, type IsoDate } from '@campus/domain/time';
 import type { LocalStore } from '@campus/sync';
-import { useStoreQuery } from '@/platform/data';
+import { useStore, useStoreQuery } from '@/platform/data';
 import { attempt } from '@/ui';
 
 export interface Week {
@@ -22,6 +22,16 @@ export function useWeek(weekStart: IsoDate): Week & { isLoading: boolean } {
     readWeek(store, weekStart),
   );
   return { items: data?.items ?? [], ticks: data?.ticks ?? new Set(), isLoading };
+}
+
+/** Copies the items of the week before that this one lacks. Undefined when there are none. */
+export function useCopyOfLastWeek(weekStart: IsoDate): (() => void) | undefined {
+  const store = useStore();
+  const { items, isLoading } = useWeek(weekStart);
+  const copies = useWeek(addDays(weekStart, -7))
+    .items.map(({ data }) => ({ id: planItemId(weekStart, data.text), data: { ...data, weekStart } }))
+    .filter((copy) => !items.some(({ id, data }) => data.text === copy.data.text || id === copy.id));
+  return isLoading || copies.length === 0 ? undefined : () => attempt(store.write(planItems, copies));
 }
 
 export const setTick = (store: LocalStore, { id, data }: Row<PlanItem>, day: number, isDone: boolean): void =>

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useBalance, useOnline, useStoreQuery } from '@/platform/data';
 import { formatNumber, formatPoints, t } from '@/platform/i18n';
-import { Badge, Button, Figure, Row } from '@/ui';
+import { Badge, Button, Figure, Row, Stack, useRoom } from '@/ui';
 import { recordsThatWillEarn } from './pending';
 
 function PendingBadge(): ReactElement | null {
@@ -16,17 +16,21 @@ function PendingBadge(): ReactElement | null {
   );
 }
 
-export const BalanceButton = (): ReactElement => (
-  <Row wrap gap={1} style={{ flexShrink: 1, maxWidth: '55%', justifyContent: 'flex-end' }}>
-    <PendingBadge />
-    <Button
-      kind="plain"
-      icon="coins"
-      label={formatPoints(useBalance())}
-      onPress={() => router.push('/points')}
-    />
-  </Row>
-);
+export function BalanceButton(): ReactElement {
+  const balance = useBalance();
+  return (
+    <Stack gap={0} style={{ alignItems: 'flex-end' }}>
+      <Button
+        kind="plain"
+        icon="coins"
+        label={useRoom() < 300 ? formatNumber(balance) : formatPoints(balance)}
+        name={formatPoints(balance)}
+        onPress={() => router.push('/points')}
+      />
+      <PendingBadge />
+    </Stack>
+  );
+}
 
 export const BalanceFigure = (): ReactElement => (
   <Row wrap>

@@ -44,7 +44,9 @@ export default function LedgerScreen(): ReactElement {
         <EmptyState
           icon="coins"
           title={t('No points yet – log your first record', '아직 포인트가 없어요. 첫 기록을 남겨 보세요')}
-        />
+        >
+          <Button label={t('Go to Records', '기록하러 가기')} onPress={() => router.dismissTo('/records')} />
+        </EmptyState>
       )}
       <Button
         kind="secondary"

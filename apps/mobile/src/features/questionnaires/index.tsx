@@ -4,6 +4,7 @@ import {
   levelNames,
   responsesIn,
   shownCategories,
+  type Category,
   type Response,
 } from '@campus/domain/questionnaires';
 import type { ReactElement } from 'react';
@@ -23,6 +24,12 @@ export const LevelBadge = ({ response }: { response: Response | undefined }): Re
     label={response ? said(levelNames[response.level]) : t('Not taken', '미응답')}
   />
 );
+
+export function useNextQuestionnaire(): Category | undefined {
+  const { data, isLoading } = useResponses();
+  const shown = shownCategories(usePreferences().hideWeightAndDiet);
+  return isLoading ? undefined : shown.find((category) => responsesIn(data, category).length === 0);
+}
 
 export function QuestionnairesCard(): ReactElement {
   const { data } = useResponses();

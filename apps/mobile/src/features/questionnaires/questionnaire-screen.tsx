@@ -7,6 +7,7 @@ import { useAction } from '@/platform/action';
 import { newId, useDraft, useStore } from '@/platform/data';
 import { said, t } from '@/platform/i18n';
 import { Button, Caption, Card, Failure, ProgressBar, RadioList, Screen } from '@/ui';
+import { focusFirstProblem } from '@/ui/focus';
 
 function Questionnaire({ category }: { category: Category }): ReactElement {
   const store = useStore();
@@ -17,7 +18,7 @@ function Questionnaire({ category }: { category: Category }): ReactElement {
   const submitting = useAction(async () => {
     setAttempted(true);
     const response = scoreResponse(category, draft.value, store.now());
-    if (!response) return;
+    if (!response) return focusFirstProblem();
     await store.put(responses, newId(), response);
     draft.clear();
     router.replace('/report');

@@ -83,6 +83,7 @@ export default function ReportScreen(): ReactElement {
   const histories = shownCategories(usePreferences().hideWeightAndDiet)
     .map((category) => ({ category, history: responsesIn(data, category) }))
     .sort((a, b) => (b.history[0]?.submittedAt ?? 0) - (a.history[0]?.submittedAt ?? 0));
+  const untaken = histories.filter(({ history }) => history.length === 0);
   return (
     <Screen
       title={t('Your report', '내 리포트')}
@@ -96,16 +97,26 @@ export default function ReportScreen(): ReactElement {
         />
       }
     >
-      {histories.map(({ category, history: [latest, before] }) =>
-        latest ? (
-          <CategoryCard key={category} latest={latest} before={before} />
-        ) : (
-          <Card key={category}>
-            <ListRow title={said(categoryNames[category])} href={`/questionnaires/${category}`}>
-              <LevelBadge response={undefined} />
-            </ListRow>
-          </Card>
-        ),
+      {histories.map(
+        ({ category, history: [latest, before] }) =>
+          latest && <CategoryCard key={category} latest={latest} before={before} />,
+      )}
+      {untaken.length > 0 && (
+        <Card title={t('Not taken yet', '아직 하지 않은 설문')}>
+          <Text color="muted">
+            {t(
+              'Each takes about two minutes, and adds to this report.',
+              '설문 하나에 2분쯤 걸리고, 답한 내용은 리포트에 더해져요.',
+            )}
+          </Text>
+          {untaken.map(({ category }) => (
+            <ListRow
+              key={category}
+              title={said(categoryNames[category])}
+              href={`/questionnaires/${category}`}
+            />
+          ))}
+        </Card>
       )}
       <Caption>
         {t(

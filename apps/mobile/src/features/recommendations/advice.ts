@@ -10,7 +10,7 @@ import { usePreferences, useProfile } from '@/features/accounts';
 import { useCheckups, useLens } from '@/features/checkups';
 import { useResponses } from '@/features/questionnaires';
 import type { Action } from '@/platform/action';
-import { useDataSource, useRow, useRows, useServerAction, useStore, useToday } from '@/platform/data';
+import { useSync, useRow, useRows, useServerAction, useStore, useToday } from '@/platform/data';
 import { language, t } from '@/platform/i18n';
 
 type Shown = Pick<Advice, 'items' | 'createdAt' | 'shared' | 'refreshedDay'>;
@@ -34,11 +34,12 @@ export function useAdvice(): {
     latestWeightKg: weighed?.type === 'weight' ? weighed.value1 : undefined,
     year: yearOf(useToday()),
   };
-  const { engine } = useDataSource();
+  const { online, syncNow } = useSync();
   const getting = useServerAction(
     async (api, refresh: boolean) => {
+      if (!online) return setWorkedOutAt(store.now());
       // The answers that were just given must be there first.
-      await engine.sync();
+      await syncNow();
       try {
         await api(getRecommendations, { body: { language: language.get(), refresh } });
         setWorkedOutAt(undefined);

@@ -57,7 +57,16 @@ export default function RecordSheet({ type: fixedType, editing, onSaved, onClose
       onClose={onClose}
     >
       {!fixedType && (
-        <Chips bare label={t('Type', '종류')} options={options} value={type} onChange={setType} />
+        <Chips
+          bare
+          label={t('Type', '종류')}
+          options={options}
+          value={type}
+          onChange={(chosen) => {
+            form.forgive();
+            setType(chosen);
+          }}
+        />
       )}
       <RecordFields key={type} type={type} form={form} />
       <Columns>

@@ -95,7 +95,9 @@ function DueToday(): ReactElement {
   const now = useNow();
   const sources = useSources();
   const due = sources ? noticesAfter(sources, localInstant(localDay(now))).filter(({ at }) => at <= now) : [];
-  return <Notice tone="good" text={[...new Set(due.map(({ kind }) => textOf(kind)))].join(' ')} />;
+  return (
+    <Notice tone="good" icon="bell" text={[...new Set(due.map(({ kind }) => textOf(kind)))].join(' ')} />
+  );
 }
 
 /** On the web, what would have been notified today and is still open. */

@@ -9,6 +9,12 @@ import { errorText } from '@/platform/errors';
 import { formatWhen, t } from '@/platform/i18n';
 import { attempt, Button, Card, EmptyState, ListRow, Notice, Screen } from '@/ui';
 
+/** What the member wrote in a plan item, schedule or checkup, by which to know it again. */
+function wordsIn(data: unknown): string {
+  const { text, name, date } = Object(data) as Record<string, unknown>;
+  return [text, name, date].filter((part) => typeof part === 'string').join(' · ');
+}
+
 function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
   const store = useStore();
   const units = usePreferences();
@@ -32,7 +38,7 @@ function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
     <Card>
       <ListRow
         title={record ? describeRecord(record, units).title : t('An edit', '변경 사항')}
-        detail={record ? formatWhen(record.takenAt, 'fullMoment') : JSON.stringify(edit.data)}
+        detail={record ? formatWhen(record.takenAt, 'fullMoment') : wordsIn(edit.data)}
       />
       <Notice tone="caution" text={reason} />
       {record && <Button label={t('Fix and save', '고쳐서 저장')} onPress={() => setFixing(true)} />}

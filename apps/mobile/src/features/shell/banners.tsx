@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePublicCampus } from '@/features/accounts';
+import { useAction } from '@/platform/action';
 import { useRefusedEdits, useSync } from '@/platform/data';
 import { formatNumber, t } from '@/platform/i18n';
 import { airplane, setAirplane } from '@/platform/network';
@@ -49,7 +50,8 @@ function problemText(problem: string): string {
 }
 
 export function Banners(): ReactElement {
-  const { status, online } = useSync();
+  const { status, online, syncNow } = useSync();
+  const retrying = useAction(syncNow);
   const refused = useRefusedEdits().length;
   const inAirplane = useObservable(airplane);
   const isDemo = usePublicCampus()?.demo;
@@ -76,7 +78,16 @@ export function Banners(): ReactElement {
             "You're offline. Records are kept here and sent later.",
             '오프라인이에요. 기록은 기기에 보관했다가 나중에 보낼게요.',
           )}
-        />
+        >
+          {!inAirplane && (
+            <Button
+              kind="plain"
+              label={t('Retry', '다시 연결')}
+              busy={retrying.busy}
+              onPress={retrying.run}
+            />
+          )}
+        </Banner>
       )}
       {online && status.problem && status.problem !== UNREACHABLE && (
         <Banner icon="circleAlert" text={problemText(status.problem)} />

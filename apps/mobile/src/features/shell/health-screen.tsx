@@ -1,12 +1,25 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CheckupsCard } from '@/features/checkups';
-import { QuestionnairesCard } from '@/features/questionnaires';
+import { QuestionnairesCard, useNextQuestionnaire } from '@/features/questionnaires';
 import { t } from '@/platform/i18n';
-import { Card, ListRow, Screen } from '@/ui';
+import { Button, Card, ListRow, Screen } from '@/ui';
 
 export default function HealthScreen(): ReactElement {
+  const next = useNextQuestionnaire();
   return (
-    <Screen title={t('Health', '건강')}>
+    <Screen
+      title={t('Health', '건강')}
+      footer={
+        next && (
+          <Button
+            icon="clipboardList"
+            label={t('Next questionnaire', '다음 설문 하기')}
+            onPress={() => router.push(`/questionnaires/${next}`)}
+          />
+        )
+      }
+    >
       <CheckupsCard />
       <QuestionnairesCard />
       <Card>

@@ -10,7 +10,7 @@ import { ReminderScheduler } from '@/features/reminders';
 import { DataProvider, useDataSource, useOnline, useRow } from '@/platform/data';
 import { chooseLanguage, t } from '@/platform/i18n';
 import { resumeSession, useSession, type StartFailure } from '@/platform/session';
-import { Button, EmptyState, Refresh, Screen, useColors, useIsWide } from '@/ui';
+import { BAR_GROWTH, MostGrowth, Button, EmptyState, Refresh, Screen, useColors, useIsWide } from '@/ui';
 import { Banners } from './banners';
 import { Navigation } from './navigation';
 
@@ -60,7 +60,9 @@ function MemberScreens(): ReactElement {
       <View style={{ flex: 1, flexDirection: 'row' }}>
         {isWide && <Navigation rail />}
         <View style={{ flex: 1 }}>
-          <Banners />
+          <MostGrowth value={BAR_GROWTH}>
+            <Banners />
+          </MostGrowth>
           <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor } }} />
         </View>
       </View>

@@ -3,7 +3,19 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePreferences } from '@/features/accounts';
 import { t } from '@/platform/i18n';
-import { Icon, pressedStyle, radius, space, TAP_SIZE, Text, useColors, type IconName } from '@/ui';
+import {
+  BAR_GROWTH,
+  MostGrowth,
+  useRoom,
+  Icon,
+  pressedStyle,
+  radius,
+  space,
+  TAP_SIZE,
+  Text,
+  useColors,
+  type IconName,
+} from '@/ui';
 
 const destinations = (): { href: string; icon: IconName; label: string; leadsTo: RegExp }[] => [
   { href: '/', icon: 'house', label: t('Home', '홈'), leadsTo: /^\/($|plan|settings|attention)/ },
@@ -31,6 +43,7 @@ function open(href: string): void {
 /** The five tabs: a bar at the bottom, or a rail at the side of a wide window. */
 export function Navigation({ rail }: { rail?: boolean }): ReactElement {
   const colors = useColors();
+  const isTight = useRoom() < 360;
   const path = usePathname();
   const { hideWeightAndDiet } = usePreferences();
   return (
@@ -66,23 +79,20 @@ export function Navigation({ rail }: { rail?: boolean }): ReactElement {
               onPress={() => open(href)}
               style={({ pressed }) => [
                 { minHeight: TAP_SIZE, alignItems: 'center' },
-                rail ? { flexDirection: 'row', ...highlight } : { flex: 1, paddingVertical: space(1.5) },
+                rail
+                  ? { flexDirection: 'row', ...highlight }
+                  : { flex: isTight && href === '/simulator' ? 1.25 : 1, paddingVertical: space(1.5) },
                 pressed && pressedStyle,
               ]}
             >
               <View style={[{ paddingVertical: space(1), paddingHorizontal: space(3) }, highlight]}>
                 <Icon name={icon} color={color} size={22} />
               </View>
-              <Text
-                size={rail ? 'body' : 'small'}
-                color={color}
-                bold={isCurrent}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={{ maxWidth: '100%' }}
-              >
-                {label}
-              </Text>
+              <MostGrowth value={rail ? BAR_GROWTH : 1.1}>
+                <Text size={rail ? 'body' : 'small'} color={color} bold={isCurrent} numberOfLines={1}>
+                  {label}
+                </Text>
+              </MostGrowth>
             </Pressable>
           );
         })}

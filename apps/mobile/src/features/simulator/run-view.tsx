@@ -1,10 +1,10 @@
-import { eaten, foodName } from '@campus/domain/foods';
+import { foodName } from '@campus/domain/foods';
 import type { EatenFood } from '@campus/domain/records';
-import { BASELINE, curveNames, minutes, simulateMeal, suggestSwaps } from '@campus/domain/simulator';
+import { BASELINE, curveNames, minutes, simulateMeal } from '@campus/domain/simulator';
 import { useState, type ReactElement } from 'react';
-import { FoodSearch, useCatalogue } from '@/features/foods';
+
 import { formatNumber, said, t } from '@/platform/i18n';
-import { Button, Caption, Card, Chips, ListRow, Sheet, Text } from '@/ui';
+import { Caption, Card, Text } from '@/ui';
 import { Chart, type Series } from '@/ui/chart';
 import { curveTitles, differenceIn, explain } from './explanations';
 
@@ -33,24 +33,11 @@ const LEAST_SPAN = {
 };
 const COLORS = { glucose: 'glucose', insulin: 'medication', dopamine: 'weight', craving: 'bp' } as const;
 
-export function RunView({
-  run,
-  onCompare,
-}: {
-  run: Run;
-  onCompare: (comparedWith: EatenFood[] | undefined) => void;
-}): ReactElement {
+export function RunView({ run }: { run: Run }): ReactElement {
   const { items, comparedWith } = run;
-  const catalogue = useCatalogue();
   const [cursor, setCursor] = useState<number>();
-  const [swapping, setSwapping] = useState<number>();
   const [first, second] = [simulateMeal(items), comparedWith && simulateMeal(comparedWith)];
   const [swappedOut, swappedIn] = swapOf(run);
-  const swaps = suggestSwaps(items, catalogue?.all() ?? []);
-  const swap = (index: number, item: EatenFood): void => {
-    setSwapping(undefined);
-    onCompare(items.map((one, place) => (place === index ? eaten(item.food, item.portions) : one)));
-  };
   const line = (values: number[]): Pick<Series, 'points' | 'shape'> => ({
     shape: 'curve',
     points: minutes.map((x, index) => ({ x, y: values[index] ?? 0 })),
@@ -58,40 +45,6 @@ export function RunView({
 
   return (
     <>
-      <Card>
-        {comparedWith && (
-          <Text bold>
-            {t(`Comparing ${swappedOut} with ${swappedIn}`, `${swappedOut} · ${swappedIn} 비교 중`)}
-          </Text>
-        )}
-        <Button
-          kind="secondary"
-          icon="arrowLeftRight"
-          label={t('Compare', '비교하기')}
-          onPress={() => setSwapping(items.length - 1)}
-        />
-        {comparedWith && (
-          <Button
-            kind="plain"
-            label={t('Stop comparing', '비교 그만하기')}
-            onPress={() => onCompare(undefined)}
-          />
-        )}
-        {!comparedWith && swaps.length > 0 && <Text bold>{t('Try a swap', '이렇게 바꿔 보세요')}</Text>}
-        {!comparedWith &&
-          swaps.map(({ index, item, saving }) => (
-            <ListRow
-              key={`${index}${item.food.id}`}
-              icon="arrowLeftRight"
-              title={`${nameOf(items[index])} → ${nameOf(item)}`}
-              detail={t(
-                `Same amount, peak ${Math.floor(100 * saving)}% lower`,
-                `같은 양으로 최고점이 ${Math.floor(100 * saving)}% 낮아져요`,
-              )}
-              onPress={() => swap(index, item)}
-            />
-          ))}
-      </Card>
       {curveNames.map((curve) => (
         <Card key={curve} gap={2} title={curveTitles()[curve]} testID={`curve-${curve}`}>
           <Text>{second ? differenceIn(curve, first, second, swappedIn) : explain(items)[curve]}</Text>
@@ -123,21 +76,6 @@ export function RunView({
         </Card>
       ))}
       <Caption>{t('Values are relative indices, not mg/dL.', '값은 mg/dL이 아닌 상대 지수예요.')}</Caption>
-      {swapping !== undefined && (
-        <Sheet title={t('Swap one item', '하나만 바꿔 보기')} onClose={() => setSwapping(undefined)}>
-          <Chips
-            label={t('Take out', '뺄 음식')}
-            options={items.map((item, value) => ({ value, label: nameOf(item) }))}
-            value={swapping}
-            onChange={setSwapping}
-          />
-          <FoodSearch
-            autoFocus
-            label={t('Put in', '넣을 음식')}
-            onPick={(food) => swap(swapping, { food, portions: items[swapping]?.portions ?? 1 })}
-          />
-        </Sheet>
-      )}
     </>
   );
 }

@@ -18,10 +18,12 @@ import {
   removeWithUndo,
   Row,
   Screen,
+  space,
   Stack,
   Text,
 } from '@/ui';
 import { nameOf, RunView, swapOf, type Run } from './run-view';
+import { SwapSheet } from './swap-sheet';
 
 function SavedRuns({ onOpen }: { onOpen: (id: string, run: Run) => void }): ReactElement | null {
   const store = useStore();
@@ -75,6 +77,7 @@ function Simulator({ eatenMeal }: { eatenMeal: EatenFood[] | undefined }): React
   const [shown, setShown] = useState<{ id: string; run: Run } | undefined>(
     () => eatenMeal && { id: newId(), run: { items: eatenMeal } },
   );
+  const [swapping, setSwapping] = useState(false);
   const show = (id: string, run: Run): void => {
     setMeal(run.items);
     setShown({ id, run });
@@ -84,12 +87,7 @@ function Simulator({ eatenMeal }: { eatenMeal: EatenFood[] | undefined }): React
     attempt(store.put(simulatorRuns, id, { ...run, createdAt: store.now() }));
   };
   const footer = shown ? (
-    <Button
-      kind="secondary"
-      icon="pencil"
-      label={t('Change the meal', '식사 바꾸기')}
-      onPress={() => setShown(undefined)}
-    />
+    <Button icon="arrowLeftRight" label={t('Compare', '비교하기')} onPress={() => setSwapping(true)} />
   ) : (
     <Button
       icon="activity"
@@ -100,7 +98,37 @@ function Simulator({ eatenMeal }: { eatenMeal: EatenFood[] | undefined }): React
   );
   return (
     <Screen key={shown?.id} title={t('Simulator', '시뮬레이터')} footer={footer}>
-      {shown && <Text size="heading">{meal.map(nameOf).join(', ')}</Text>}
+      {shown && (
+        <Card gap={0} style={{ paddingVertical: space(1), paddingRight: space(1) }}>
+          <Row>
+            <Text bold style={{ flex: 1 }}>
+              {meal.map(nameOf).join(', ')}
+            </Text>
+            <IconButton
+              icon="pencil"
+              color="action"
+              label={t('Change the meal', '식사 바꾸기')}
+              onPress={() => setShown(undefined)}
+            />
+          </Row>
+          {shown.run.comparedWith && (
+            <Row>
+              <Text style={{ flex: 1 }}>
+                {t(
+                  `Comparing ${swapOf(shown.run).join(' with ')}`,
+                  `${swapOf(shown.run).join(' → ')} 비교 중`,
+                )}
+              </Text>
+              <IconButton
+                icon="x"
+                color="action"
+                label={t('Stop comparing', '비교 그만하기')}
+                onPress={() => save(shown.id, { items: meal })}
+              />
+            </Row>
+          )}
+        </Card>
+      )}
       <Notice
         text={t(
           'This is an educational model, not a measurement. It shows direction, and predicts nobody’s blood sugar.',
@@ -108,10 +136,7 @@ function Simulator({ eatenMeal }: { eatenMeal: EatenFood[] | undefined }): React
         )}
       />
       {shown ? (
-        <RunView
-          run={shown.run}
-          onCompare={(comparedWith) => save(shown.id, { items: meal, comparedWith })}
-        />
+        <RunView run={shown.run} />
       ) : (
         <>
           <Card title={t('Your meal', '내 식사')}>
@@ -128,6 +153,13 @@ function Simulator({ eatenMeal }: { eatenMeal: EatenFood[] | undefined }): React
           </Card>
           <SavedRuns onOpen={show} />
         </>
+      )}
+      {shown && swapping && (
+        <SwapSheet
+          items={meal}
+          onSwap={(comparedWith) => save(shown.id, { items: meal, comparedWith })}
+          onClose={() => setSwapping(false)}
+        />
       )}
     </Screen>
   );

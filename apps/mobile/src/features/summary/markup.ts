@@ -53,8 +53,8 @@ export const page = (
 ): string => `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${escapeHtml(title)}</title><style>
 @page { margin: 16mm; }
-body { margin: 0; padding: 16px; background: ${printColors.card}; color: ${printColors.text}; font: 13px/1.45 system-ui, sans-serif; font-variant-numeric: tabular-nums; }
-h1 { font-size: 22px; margin: 0; } h2 { font-size: 15px; margin: 20px 0 6px; color: ${printColors.action}; } p { margin: 4px 0; color: ${printColors.muted}; }
+body { margin: 0; padding: 16px; background: ${printColors.card}; color: ${printColors.text}; font: 0.8125rem/1.45 system-ui, sans-serif; font-variant-numeric: tabular-nums; word-break: keep-all; }
+h1 { font-size: 1.375rem; margin: 0; } h2 { font-size: 0.9375rem; margin: 20px 0 6px; color: ${printColors.action}; } p { margin: 4px 0; color: ${printColors.muted}; }
 section { break-inside: avoid; overflow-x: auto; } table { width: 100%; border-collapse: collapse; margin-bottom: 8px; }
 th, td { padding: 3px 8px 3px 0; border-bottom: 1px solid ${printColors.line}; text-align: start; }
 </style></head><body><h1>${escapeHtml(title)}</h1>${body}</body></html>`;

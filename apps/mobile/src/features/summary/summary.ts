@@ -31,7 +31,10 @@ export interface SummaryRequest {
 }
 
 async function checkupSection(store: LocalStore, { lens, units }: SummaryRequest): Promise<string> {
-  const latest = (await store.list(checkups)).slice(-CHECKUP_COLUMNS).map(({ data }) => data);
+  const latest = (await store.list(checkups))
+    .slice(-CHECKUP_COLUMNS)
+    .map(({ data }) => data)
+    .reverse();
   const rows = shownIndicators(units.hideWeightAndDiet)
     .filter((code) => latest.some(({ values }) => values[code] !== undefined))
     .map((code) => [

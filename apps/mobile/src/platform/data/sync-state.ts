@@ -1,4 +1,4 @@
-import { localDay, MINUTE, type Instant, type IsoDate } from '@campus/domain/time';
+import { localDay, MINUTE, SECOND, type Instant, type IsoDate } from '@campus/domain/time';
 import type { SyncState, SyncStatus } from '@campus/sync';
 import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
@@ -10,9 +10,20 @@ export interface Sync {
   status: SyncStatus;
   /** A hint for banners and for disabling actions that need the server. */
   online: boolean;
-  /** Never rejects: a failure is the result's `problem`. */
-  syncNow: () => Promise<SyncStatus>;
+  /** Never rejects, and waits only as long as a person would. The sync itself goes on. */
+  syncNow: () => Promise<unknown>;
 }
+
+const PATIENCE = 5 * SECOND;
+
+export const syncBriefly = (engine: { sync(): Promise<unknown> }): Promise<unknown> =>
+  new Promise((resolve) => {
+    const timer = setTimeout(resolve, PATIENCE);
+    void engine
+      .sync()
+      .then(resolve)
+      .finally(() => clearTimeout(timer));
+  });
 
 export const useOnline = (): boolean => useObservable(online);
 
@@ -22,7 +33,7 @@ export function useSync(): Sync {
     (listener) => engine.subscribe(listener),
     () => engine.status,
   );
-  return { status, online: useOnline(), syncNow: () => engine.sync() };
+  return { status, online: useOnline(), syncNow: () => syncBriefly(engine) };
 }
 
 export function useSyncState<Value>(select: (state: SyncState) => Value): Value {

@@ -6,8 +6,10 @@ import { readDeviceValue, writeDeviceValue } from '../storage/device-values';
 const KEY = 'language';
 const systemLanguage = (): Language => (getLocales()[0].languageCode === 'ko' ? 'ko' : 'en');
 
+export const chosenLanguage = (): Language | undefined => readDeviceValue<Language>(KEY);
+
 /** The layouts draw their screens afresh when this changes, so `t` needs no hook. */
-export const language = observable(readDeviceValue<Language>(KEY) ?? systemLanguage());
+export const language = observable(chosenLanguage() ?? systemLanguage());
 
 /** Undefined follows the device. */
 export function chooseLanguage(choice: Language | undefined): void {

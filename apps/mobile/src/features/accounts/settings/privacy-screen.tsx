@@ -4,7 +4,7 @@ import { DAYS_UNTIL_PURGE, type ConsentKind } from '@campus/domain/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { DownloadRow } from '@/features/export';
-import { useApi } from '@/platform/data';
+import { useApi, useOnline } from '@/platform/data';
 import { errorText } from '@/platform/errors';
 import { formatWhen, t } from '@/platform/i18n';
 import { endSession } from '@/platform/session';
@@ -50,7 +50,10 @@ function ConsentRow({
 
 function Devices(): ReactElement {
   const api = useApi();
-  const { data, error, refetch } = useQuery({ queryKey: ['sign-ins'], queryFn: () => api(listSignIns) });
+  const { data, error, refetch } = useQuery({
+    queryKey: ['sign-ins', useOnline()],
+    queryFn: () => api(listSignIns),
+  });
   return (
     <Card title={t('Signed-in devices', '로그인된 기기')}>
       <Notice text={error ? errorText(error) : undefined} />

@@ -32,6 +32,7 @@ export default function SettingsScreen(): ReactElement {
           icon="user"
           title={t('Profile and interest', '프로필과 관심 분야')}
           detail={account.email}
+          opens
           onPress={() => setSheet('profile')}
         />
         <ListRow
@@ -39,6 +40,7 @@ export default function SettingsScreen(): ReactElement {
           title={
             account.hasPassword ? t('Change password', '비밀번호 변경') : t('Set a password', '비밀번호 설정')
           }
+          opens
           onPress={() => setSheet('password')}
         />
         <ListRow icon="bell" title={t('Reminders', '알림')} href="/settings/reminders" />

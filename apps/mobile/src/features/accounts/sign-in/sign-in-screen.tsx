@@ -12,7 +12,20 @@ import { chooseLanguage, language, t } from '@/platform/i18n';
 import { publicServer, serverOrigin } from '@/platform/network';
 import { leaveFor, onPhone } from '@/platform/outside';
 import { useSession, type Ending } from '@/platform/session';
-import { Button, Card, EmptyState, Failure, Notice, Screen, Text, TextField } from '@/ui';
+import {
+  Button,
+  Caption,
+  Card,
+  Failure,
+  IconDisc,
+  Notice,
+  Row,
+  Screen,
+  space,
+  Stack,
+  Text,
+  TextField,
+} from '@/ui';
 import { enter, signInWording, thisDevice, useDeviceQuestion, usePublicCampus } from './shared';
 
 function endingText(ending: Ending | undefined): string | undefined {
@@ -44,12 +57,15 @@ export default function SignInScreen(): ReactElement {
   const [step, setStep] = useState<'address' | 'code' | 'password'>('address');
   const [email, setEmail] = useState(ending?.cause === 'expired' ? ending.email : '');
   const [secret, setSecret] = useState('');
+  const [hasTried, setHasTried] = useState(false);
   const goTo = (next: typeof step): void => {
+    setHasTried(false);
     setSecret('');
     setStep(next);
   };
   const { api } = publicServer;
   const { run, busy, error } = useAction(async (way: typeof step | 'sso') => {
+    setHasTried(true);
     const device = thisDevice(shared);
     if (way === 'sso') return leaveFor(await api(beginSingleSignOn, { body: { onPhone } }), shared);
     if (way === 'code')
@@ -73,14 +89,18 @@ export default function SignInScreen(): ReactElement {
         />
       }
     >
-      <EmptyState
-        icon="heartPulse"
-        title={campus?.name ?? 'Campus Health'}
-        text={t(
-          'Your checkups, daily records and campus missions, in one private place.',
-          '검진 결과와 매일의 기록, 캠퍼스 미션을 나만의 공간에서.',
-        )}
-      />
+      <Row gap={3} style={{ paddingBottom: space(1) }}>
+        <IconDisc name="heartPulse" size={24} />
+        <Stack gap={0} grow>
+          <Text bold>{campus?.name ?? 'Campus Health'}</Text>
+          <Caption>
+            {t(
+              'Your checkups, daily records and campus missions, in one private place.',
+              '검진 결과와 매일의 기록, 캠퍼스 미션을 나만의 공간에서.',
+            )}
+          </Caption>
+        </Stack>
+      </Row>
       <Notice text={endingText(ending)} />
       <Card gap={4}>
         {step === 'code' ? (
@@ -128,8 +148,8 @@ export default function SignInScreen(): ReactElement {
             onSubmitEditing={submit}
           />
         )}
+        <Failure text={hasTried ? error : undefined} />
         {step !== 'code' && question}
-        <Failure text={error} />
         <Button
           label={step === 'address' ? t('Send me a code', '코드 받기') : t('Sign in', '로그인')}
           busy={busy}
