@@ -10,6 +10,8 @@ const forbid = (...patterns) => ({
 });
 const OTHER_APPS = ['^@campus/(server|mobile|console)|/apps/', 'Apps import packages, never each other.'];
 const THROUGH_INDEX = 'A feature reaches another only through its index.';
+const NOT_ON_PHONES =
+  'window document navigator location localStorage sessionStorage indexedDB crypto BroadcastChannel Worker Buffer';
 
 export default defineConfig(
   globalIgnores([
@@ -53,6 +55,24 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'Clocks are passed in.' },
+      ],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/*}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...NOT_ON_PHONES.split(' ').map((name) => ({ name, message: 'Phones lack it: use a .web sibling.' })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[object.name=Intl][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+          'MemberExpression[property.name=/^(toSorted|fromAsync|formatRange|formatToParts)$/]',
+          'Literal[regex.flags=/v/]',
+        ].map((selector) => ({ selector, message: 'Hermes cannot be relied on for this on every phone.' })),
       ],
     },
   },

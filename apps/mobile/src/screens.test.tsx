@@ -132,9 +132,11 @@ test('48 dose reminders are scheduled, and none names the drug', async () => {
     doses: true,
     campus: false,
   });
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(now);
   await show(<ReminderScheduler />);
   await waitFor(() => expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(48));
   expect(JSON.stringify(Notifications.scheduleNotificationAsync.mock.calls)).not.toContain('Metformin');
+  clock.mockRestore();
 });
 
 test('a release build refuses plain HTTP', () => {

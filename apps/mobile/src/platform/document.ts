@@ -3,3 +3,5 @@
 export function describeDocument(_title: string, _language: string): void {}
 
 export function keepForOffline(): void {}
+
+export function leavePage(_url: string): void {}

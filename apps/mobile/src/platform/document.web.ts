@@ -8,3 +8,5 @@ export function keepForOffline(): void {
   if (!__DEV__ && 'serviceWorker' in navigator)
     navigator.serviceWorker.register('/sw.js').catch(() => undefined);
 }
+
+export const leavePage = (url: string): void => window.location.assign(url);

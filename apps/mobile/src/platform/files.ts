@@ -1,6 +1,7 @@
 import { ApiError, UNREACHABLE, type Route } from '@campus/contract';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { Server } from './network';
@@ -27,6 +28,8 @@ export async function pickFile(): Promise<PickedFile | undefined> {
         .upload(url, {
           headers,
           httpMethod: 'POST',
+          // iOS's default never fails for want of a network: it waits for one, and the screen with it.
+          sessionType: 'foreground',
           onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
         })
         .catch(() => {
@@ -36,23 +39,44 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   };
 }
 
-/** On Android the share sheet returns before the other app has read the file, so it stays until the next share or sign-out. */
-const sharedFile = (name: string): File => new File(Paths.cache, name);
-const [DOWNLOAD, SUMMARY] = ['campus-health.zip', 'campus-health-summary.pdf'];
+/** Health data lies in these in the clear. The first two are the picker's and the printer's own. */
+const CACHE_FOLDERS = ['DocumentPicker', 'Print', 'Shared'];
 
-export function discardSharedFiles(): void {
-  for (const file of [DOWNLOAD, SUMMARY].map(sharedFile)) if (file.exists) file.delete();
+/** Call at each start too, since a phone can end the app before a screen has cleaned up. */
+export function discardCachedFiles(): void {
+  for (const name of CACHE_FOLDERS) {
+    const folder = new Directory(Paths.cache, name);
+    if (folder.exists) folder.delete();
+  }
+}
+
+/** On Android the share sheet returns before the other app has read the file, so it is not deleted afterwards. */
+function fileToShare(name: string): File {
+  const folder = new Directory(Paths.cache, 'Shared');
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
+  if (file.exists) file.delete();
+  return file;
 }
 
 export async function saveDownload(server: Server, route: Route): Promise<void> {
   const response = await server.transfer(route);
-  await sharedFile(DOWNLOAD).write(new Uint8Array(await response.arrayBuffer()));
-  await shareAsync(sharedFile(DOWNLOAD).uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+  const file = fileToShare('campus-health.zip');
+  await file.write(new Uint8Array(await response.arrayBuffer()));
+  await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
 }
 
+/** In points. The library's default is US Letter. */
+const A4 = { width: 595, height: 842 };
+const LETTER_REGIONS = ['US', 'CA', 'MX'];
+
 export async function printPage(html: string): Promise<void> {
-  const { uri } = await printToFileAsync({ html, margins: { top: 40, bottom: 40, left: 32, right: 32 } });
-  discardSharedFiles();
-  await new File(uri).move(sharedFile(SUMMARY));
-  await shareAsync(sharedFile(SUMMARY).uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+  const { uri } = await printToFileAsync({
+    html,
+    margins: { top: 40, bottom: 40, left: 32, right: 32 },
+    ...(!LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '') && A4),
+  });
+  const file = fileToShare('campus-health-summary.pdf');
+  await new File(uri).move(file);
+  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

@@ -28,7 +28,7 @@ export function pickFile(): Promise<PickedFile | undefined> {
   });
 }
 
-export function discardSharedFiles(): void {}
+export function discardCachedFiles(): void {}
 
 export async function saveDownload(server: Server, route: Route): Promise<void> {
   const href = URL.createObjectURL(await (await server.transfer(route)).blob());

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { t } from '@/platform/i18n';
 import { Icon, IconDisc, type IconName } from './icon';
 import { Row, Stack } from './layout';
@@ -48,9 +48,13 @@ export function Notice({ tone = 'neutral', icon, title, text, children }: Notice
   );
 }
 
-export const Failure = ({ text }: { text: string | undefined }): ReactElement => (
-  <Notice tone="risk" text={text} />
-);
+export function Failure({ text }: { text: string | undefined }): ReactElement {
+  // A phone's screen reader does not speak an alert by itself.
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  return <Notice tone="risk" text={text} />;
+}
 
 export function Badge({ tone = 'neutral', label }: { tone?: Tone; label: string }): ReactElement {
   const { ink, tint } = tones[tone];

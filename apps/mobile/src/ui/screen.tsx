@@ -12,6 +12,7 @@ import { describeDocument } from '@/platform/document';
 import { language, t } from '@/platform/i18n';
 import { IconButton } from './button';
 import { Skeleton } from './feedback';
+import { useFieldInView } from './field-in-view';
 import { focusOnArrival } from './focus';
 import { Footer, Row } from './layout';
 import { BAR_GROWTH, Heading, MostGrowth } from './text';
@@ -57,6 +58,7 @@ export function Screen({
   fill,
   children,
 }: ScreenProps): ReactElement {
+  const fieldInView = useFieldInView();
   const refreshControl = useRefreshControl();
   useFocusEffect(useCallback(() => describeDocument(title, language.get()), [title]));
   const screen = useRef<HostInstance>(null);
@@ -89,6 +91,7 @@ export function Screen({
         <View style={[readable, { flex: 1 }]}>{children}</View>
       ) : (
         <ScrollView
+          {...fieldInView}
           tabIndex={0}
           refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"

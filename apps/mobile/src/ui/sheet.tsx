@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/platform/i18n';
 import { Button, IconButton } from './button';
 import { Notice } from './feedback';
+import { useFieldInView } from './field-in-view';
 import { returnFocus } from './focus';
 import { Footer, Row } from './layout';
+import { useSheetTurn } from './sheet-turn';
 import { BAR_GROWTH, Heading, MostGrowth } from './text';
 import { radius, space, useColors, useIsWide } from './theme';
 
@@ -29,6 +31,8 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
   const lowerCorner = isWide ? radius.card : 0;
   return (
     <Modal
+      visible={useSheetTurn()}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -70,6 +74,7 @@ export function Sheet({ title, onClose, changed, footer, children }: Props): Rea
             <IconButton icon="x" label={t('Close', '닫기')} onPress={close} />
           </Row>
           <ScrollView
+            {...useFieldInView()}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ padding: space(4), paddingVertical: space(2), gap: space(4) }}

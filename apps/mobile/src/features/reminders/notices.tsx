@@ -14,11 +14,13 @@ import {
 } from '@campus/domain/reminders';
 import { DAY, dayNumber, localDay, localInstant, weekStartOf } from '@campus/domain/time';
 import type { LocalStore } from '@campus/sync';
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useNow, useStore, useStoreQuery, useSyncState, useToday } from '@/platform/data';
 import { t } from '@/platform/i18n';
-import { hasNotifications, replaceNotifications } from '@/platform/notifications';
+import { hasNotifications, replaceNotifications, useTappedNotice } from '@/platform/notifications';
 import { Notice } from '@/ui';
+import { usePermission } from './permission';
 
 const SOURCES = [
   reminderSettings,
@@ -40,6 +42,14 @@ const textOf = (kind: Due['kind']): string =>
     missionClose: t('A mission that you joined has closed.', '참여한 미션이 끝났어요.'),
     couponExpiry: t('A coupon of yours expires within a day.', '쿠폰이 하루 안에 만료돼요.'),
   })[kind];
+
+const SCREENS: Record<Due['kind'], string> = {
+  plan: '/plan',
+  dose: '/',
+  missionStart: '/missions',
+  missionClose: '/missions',
+  couponExpiry: '/coupons',
+};
 
 async function readSources(store: LocalStore, deviceZone: string): Promise<ReminderSources> {
   const now = store.now();
@@ -78,13 +88,22 @@ function Scheduler(): null {
   const store = useStore();
   const sources = useSources();
   const syncedAt = useSyncState((state) => state.syncedAt);
+  const permission = usePermission();
   useEffect(() => {
     // The phone's own clock sets a notification off.
     if (sources)
       void replaceNotifications(
-        noticesAfter(sources, store.deviceClock.now()).map(({ kind, at }) => ({ at, text: textOf(kind) })),
+        noticesAfter(sources, store.deviceClock.now()).map(({ kind, at }) => ({
+          kind,
+          at,
+          text: textOf(kind),
+        })),
       );
-  }, [store, sources, syncedAt]);
+  }, [store, sources, syncedAt, permission]);
+  useTappedNotice((kind) => {
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate(SCREENS[kind as Due['kind']]);
+  });
   return null;
 }
 

@@ -1,12 +1,14 @@
 import { OWN_ROW_ID } from '@campus/contract/accounts';
 import { reminderSettings } from '@campus/contract/reminders';
 import { defaultReminderSettings, type ReminderSettings } from '@campus/domain/reminders';
-import { useEffect, useState, type ReactElement } from 'react';
-import { AppState, Linking } from 'react-native';
-import { useDataSource, useRow, useStore } from '@/platform/data';
+import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { useRow, useStore } from '@/platform/data';
 import { t } from '@/platform/i18n';
-import { askToNotify, hasNotifications, mayNotify } from '@/platform/notifications';
+import { askToBePunctual, hasNotifications } from '@/platform/notifications';
+import { useOnMount } from '@/platform/on-mount';
 import { attempt, Button, Checkbox, Notice } from '@/ui';
+import { askForPermission, usePermission } from './permission';
 
 export function useReminderSettings(): [ReminderSettings, (change: Partial<ReminderSettings>) => void] {
   const store = useStore();
@@ -16,18 +18,8 @@ export function useReminderSettings(): [ReminderSettings, (change: Partial<Remin
 
 /** Shown wherever a reminder is switched on, so that the first one asks for the permission. */
 export function PermissionNotice(): ReactElement | null {
-  const { engine } = useDataSource();
-  const [isAllowed, setIsAllowed] = useState(true);
-  useEffect(() => {
-    // A sync rebuilds the notifications, which could not be scheduled before.
-    attempt(
-      askToNotify()
-        .then(setIsAllowed)
-        .then(() => engine.sync()),
-    );
-    const returning = AppState.addEventListener('change', () => attempt(mayNotify().then(setIsAllowed)));
-    return () => returning.remove();
-  }, [engine]);
+  const permission = usePermission();
+  useOnMount(askForPermission);
   if (!hasNotifications)
     return (
       <Notice
@@ -37,7 +29,19 @@ export function PermissionNotice(): ReactElement | null {
         )}
       />
     );
-  return isAllowed ? null : (
+  if (permission === 'late')
+    return (
+      <Notice
+        tone="caution"
+        text={t(
+          'Your phone may deliver reminders late. Allow “Alarms & reminders” to get them on time.',
+          '알림이 늦게 올 수 있어요. 제시간에 받으려면 ‘알람 및 리마인더’를 허용해 주세요.',
+        )}
+      >
+        <Button kind="secondary" label={t('Allow', '허용하기')} onPress={() => attempt(askToBePunctual())} />
+      </Notice>
+    );
+  return permission !== 'refused' ? null : (
     <Notice
       tone="caution"
       text={t(

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { keepForOffline } from '@/platform/document';
-import { discardSharedFiles } from '@/platform/files';
+import { discardCachedFiles } from '@/platform/files';
 import { language } from '@/platform/i18n';
 import { clearNotifications } from '@/platform/notifications';
 import { useObservable } from '@/platform/observable';
@@ -15,7 +15,8 @@ import { ToastHost, useColors } from '@/ui';
 export default function RootLayout(): ReactElement {
   const shownLanguage = useObservable(language);
   useOnMount(() => {
-    startSession(() => Promise.all([clearNotifications(), Promise.resolve().then(discardSharedFiles)]));
+    startSession(() => Promise.all([clearNotifications(), Promise.resolve().then(discardCachedFiles)]));
+    discardCachedFiles();
     keepForOffline();
   });
   return (

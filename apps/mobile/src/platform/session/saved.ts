@@ -1,5 +1,6 @@
 import type { Account } from '@campus/contract/accounts';
 import type { Instant } from '@campus/domain/time';
+import { Platform } from 'react-native';
 import { readDeviceValue, watchDeviceValue, writeDeviceValue } from '../storage/device-values';
 import { readSecret, writeSecret } from '../storage/secrets';
 
@@ -22,9 +23,10 @@ export const watchSignIn = (listener: () => void): void => watchDeviceValue(SIGN
 
 export async function loadSignIn(): Promise<SignIn | undefined> {
   const saved = peekSignIn();
-  if (saved) return { ...saved, token: await readSecret(TOKEN) };
-  // iOS keeps the keychain after an uninstall but not the app's files, so a token on its own is a leftover.
-  await writeSecret(TOKEN, undefined);
+  const token = await readSecret(TOKEN);
+  if (saved && (token || Platform.OS === 'web')) return { ...saved, token };
+  // Half a sign-in is a leftover: iOS keeps the keychain after an uninstall, and a backup brings the files without it.
+  await forgetSignIn();
   return undefined;
 }
 

@@ -1,7 +1,7 @@
 import { connectionTo, databaseName, type OpenDatabase, type OpenOptions } from './connection';
-import { holdFiles, whenFilesAreFree } from './tab-lock';
+import { holdFiles, whenFilesAreFree } from './tab-lock.web';
 
-export { handedOver } from './tab-lock';
+export { handedOver } from './tab-lock.web';
 
 /** Private windows and pages without TLS have no file storage. */
 async function hasFileStorage(): Promise<boolean> {

@@ -9,8 +9,7 @@ import { Button, Card, Failure, Screen, Text } from '@/ui';
 import { enter, signInWording, thisDevice, useDeviceQuestion, usePublicCampus } from './shared';
 
 /** Mail scanners open links, so nothing is used up until the member confirms. */
-export default function LinkScreen(): ReactElement {
-  const { '#': token = '' } = useLocalSearchParams<{ '#': string }>();
+function Confirmation({ token }: { token: string }): ReactElement {
   const { shared, question } = useDeviceQuestion(usePublicCampus());
   const [email, setEmail] = useState<string>();
   const { run, busy, error } = useAction(async () => {
@@ -39,4 +38,10 @@ export default function LinkScreen(): ReactElement {
       </Card>
     </Screen>
   );
+}
+
+/** A phone gives a second link to the screen that is already open. */
+export default function LinkScreen(): ReactElement {
+  const { '#': token = '' } = useLocalSearchParams<{ '#': string }>();
+  return <Confirmation key={token} token={token} />;
 }

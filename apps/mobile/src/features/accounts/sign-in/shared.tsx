@@ -3,7 +3,7 @@ import type { Device, SignedIn } from '@campus/contract/accounts';
 import { getCampus } from '@campus/contract/campus';
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
+import { deviceName } from '@/platform/device-name';
 import type { Wording } from '@/platform/errors';
 import { t } from '@/platform/i18n';
 import { publicServer } from '@/platform/network';
@@ -29,16 +29,10 @@ export function usePublicCampus(): Campus | undefined {
   return campus;
 }
 
-export function thisDevice(shared: boolean): Device {
-  if (onPhone) return { kind: 'phone', name: Platform.OS === 'ios' ? 'iOS' : 'Android' };
-  const first = (names: string[]): string | undefined =>
-    names.find((name) => navigator.userAgent.includes(name));
-  const name = [
-    first(['Firefox', 'Edg', 'Samsung', 'Chrome', 'Safari'])?.replace('Edg', 'Edge'),
-    first(['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux']),
-  ];
-  return { kind: shared ? 'sharedBrowser' : 'ownBrowser', name: name.filter(Boolean).join(', ') };
-}
+export const thisDevice = (shared: boolean): Device => ({
+  kind: onPhone ? 'phone' : shared ? 'sharedBrowser' : 'ownBrowser',
+  name: deviceName(),
+});
 
 export async function enter(signedIn: SignedIn, shared: boolean): Promise<void> {
   await beginSession(signedIn, shared);
