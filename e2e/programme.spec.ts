@@ -211,5 +211,5 @@ test('a lesson with an image is written, and a starter quiz pays after a second 
   await press(page, 'Complete the lesson');
   await sees(page, 'Lesson complete');
   await page.goto('/');
-  await expect(button(page, '20 points')).toBeVisible();
+  await expect(button(page, '15 points')).toBeVisible();
 });

@@ -11,9 +11,10 @@ export const getDashboard = defineRoute({
   path: '/api/console/dashboard',
   summary: "The programme's totals, and its last 30 days",
   access: 'operator',
+  query: z.object({ fresh: z.literal('yes').optional() }),
   response: z.object({
     countedAt: z.int(),
-    /** Newer figures are being counted: ask again in a moment. */
+    /** Newer figures are being counted: ask with `fresh` to wait for them. */
     isRecounting: z.boolean(),
     members: figure,
     activeThisWeek: figure,

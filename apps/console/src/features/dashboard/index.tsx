@@ -1,17 +1,14 @@
 import '@mantine/charts/styles.css';
-import type { RouteReply } from '@campus/contract';
-import { getDashboard, SMALLEST_REPORTED_GROUP } from '@campus/contract/dashboard';
+import { SMALLEST_REPORTED_GROUP } from '@campus/contract/dashboard';
 import { listMissions } from '@campus/contract/missions';
 import { BarChart } from '@mantine/charts';
 import { Paper, SimpleGrid, Text } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { api, useRoute } from '@/platform/api';
-import { formatMoment, formatNumber, said, t } from '@/platform/i18n';
+import { useRoute } from '@/platform/api';
+import { formatNumber, said, t } from '@/platform/i18n';
 import { DataTable, figureCell, Loaded, Page, Panel, type Cell } from '@/ui';
+import { CountedAt, useDashboard, type Dashboard } from './count';
 import { FirstSteps } from './first-steps';
-
-type Dashboard = RouteReply<typeof getDashboard>;
 
 const shown = (figure: number | null): string =>
   figure === null ? t('Hidden', '비공개') : formatNumber(figure);
@@ -76,11 +73,7 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
 );
 
 export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactElement {
-  const dashboard = useQuery({
-    queryKey: [getDashboard.path],
-    queryFn: () => api(getDashboard),
-    refetchInterval: ({ state }) => (state.data?.isRecounting ? 400 : false),
-  });
+  const dashboard = useDashboard();
   const open =
     useRoute(listMissions).data?.missions.filter(({ status, paid }) => status === 'published' && !paid) ?? [];
   const few = SMALLEST_REPORTED_GROUP;
@@ -96,10 +89,7 @@ export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactE
         {(data) => (
           <>
             <FirstSteps isAdmin={isAdmin} />
-            <Text c="dimmed" size="sm">
-              {t(`Counted ${formatMoment(data.countedAt)}`, `${formatMoment(data.countedAt)} 기준`)}
-              {data.isRecounting && t(', updating', ', 새로 집계하는 중')}
-            </Text>
+            <CountedAt instant={data.countedAt} query={dashboard} />
             <Figures {...data} />
             <DataTable
               title={t('Open missions', '진행 중이거나 예정된 미션')}
@@ -121,7 +111,6 @@ export default function DashboardPage({ isAdmin }: { isAdmin: boolean }): ReactE
               <summary>{t('The plots as a table', '그래프를 표로 보기')}</summary>
               <DataTable
                 rows={data.days}
-
                 columns={{
                   [t('Day', '날짜')]: ({ day }) => day,
                   ...Object.fromEntries(

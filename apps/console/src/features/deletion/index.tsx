@@ -46,8 +46,8 @@ export default function DeletionsPage({ isAdmin }: { isAdmin: boolean }): ReactE
           title={complete}
           label={t('Delete for good', '영구 삭제')}
           warning={t(
-            'All of this member’s data is removed at once. This cannot be undone.',
-            '이 구성원의 모든 데이터가 바로 삭제되며 되돌릴 수 없어요.',
+            'All of this member’s data is removed at once. This cannot be undone. Their address can then start afresh, and be paid for each lesson again.',
+            '이 구성원의 모든 데이터가 바로 삭제되며 되돌릴 수 없어요. 그 뒤에는 같은 주소로 새로 가입해 학습 포인트를 다시 받을 수 있어요.',
           )}
           save={() => api(completeDeletion, { params: { id: completing } })}
           onClose={() => setCompleting(undefined)}

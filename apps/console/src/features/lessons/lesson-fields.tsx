@@ -1,10 +1,10 @@
 import { uploadLessonImage, type ManagedLesson } from '@campus/contract/lessons';
 import { lessonLimits, type AuthoredLesson } from '@campus/domain/lessons';
 import { type Language } from '@campus/domain/text';
-import { Button, FileButton, Group, Radio, Stack, Text, Textarea } from '@mantine/core';
+import { Button, FileButton, Group, Radio, Stack, Textarea } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { upload } from '@/platform/api';
 import { t } from '@/platform/i18n';
 import { Bilingual, Choice, Failure, noText } from '@/ui';
@@ -13,8 +13,11 @@ export type LessonForm = UseFormReturnType<Omit<ManagedLesson, 'id'>>;
 
 export function BodyField({ form, writtenIn }: { form: LessonForm; writtenIn: Language }): ReactElement {
   const path = `lesson.body.${writtenIn}` as const;
+  // Otherwise choosing the same file again, after a failed upload, would do nothing.
+  const forgetFile = useRef<() => void>(null);
   const uploading = useMutation({
     mutationFn: (file: File) => upload(uploadLessonImage, file),
+    onSettled: () => forgetFile.current?.(),
     onSuccess: (image) =>
       form.setFieldValue(
         path,
@@ -34,6 +37,7 @@ export function BodyField({ form, writtenIn }: { form: LessonForm; writtenIn: La
         error={form.errors['lesson.body']}
       />
       <FileButton
+        resetRef={forgetFile}
         accept="image/png,image/jpeg,image/webp"
         inputProps={{ 'aria-label': t('Image file', '이미지 파일') }}
         onChange={(file) => file && uploading.mutate(file)}

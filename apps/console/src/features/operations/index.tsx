@@ -8,6 +8,7 @@ const jobNames: Record<string, string> = {
   backup: t('Daily backup (SQLite)', '일일 백업(SQLite)'),
   'close-missions': t('Close and pay missions', '미션 종료와 지급'),
   compact: t('Compact the database', '데이터베이스 압축'),
+  'count-dashboard': t('Count the dashboard', '대시보드 집계'),
   'expire-coupons': t('Refund expired coupons', '만료 쿠폰 환불'),
   'measure-storage': t('Measure members’ storage', '구성원별 저장 용량 측정'),
   purge: t('Complete deletions', '삭제 요청 처리'),
@@ -35,7 +36,10 @@ export default function StatusPage(): ReactElement {
             empty={t('No job has run yet.', '아직 실행된 작업이 없어요.')}
             columns={{
               [t('Job', '작업')]: (job) => jobNames[job.name] ?? job.name,
-              [t('Name in the log', '로그상 이름')]: (job) => job.name,
+              [t('Name in the log', '로그상 이름')]: ({ name }) => ({
+                value: name,
+                show: () => <code>{name}</code>,
+              }),
               [t('Last run', '마지막 실행')]: (job) => momentCell(job.ranAt),
               [t('Result', '결과')]: (job) =>
                 job.succeeded

@@ -94,6 +94,14 @@ function SignIn({ page }: { page: StaffPage }): ReactElement {
       <Button size="md" type="submit" loading={mailing.isPending || signingIn.isPending}>
         {hasProof ? t('Sign in', '로그인') : t('Send me a code', '코드 받기')}
       </Button>
+      {/* The wrong page mails no code, and may not say so. */}
+      {!hasProof && (
+        <Button component="a" variant="subtle" href={page === 'store' ? '/console' : '/store'}>
+          {page === 'store'
+            ? t('I’m an operator or admin', '운영자·관리자 로그인')
+            : t('I’m a store clerk', '매장 직원 로그인')}
+        </Button>
+      )}
       {mailing.isSuccess && (
         <Button
           variant="subtle"

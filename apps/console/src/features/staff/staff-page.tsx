@@ -1,6 +1,7 @@
 import type { RouteRequest } from '@campus/contract';
 import { listCatalogue } from '@campus/contract/coupons';
 import { listStaff, saveStaff } from '@campus/contract/staff';
+import { canonicalAddress } from '@campus/domain/accounts';
 import { Button, Checkbox, Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
@@ -21,6 +22,12 @@ export default function StaffPage(): ReactElement {
   );
   const [editing, setEditing] = useState<RouteRequest<typeof saveStaff>['body']>();
   const [firstStore] = Object.keys(stores);
+  const query = useRoute(listStaff);
+  // Saving is by address, so adding one twice would change that person's role.
+  const newcomer = saveStaff.body.refine(
+    ({ email }) => !query.data?.staff.some((one) => one.email === canonicalAddress(email)),
+    { path: ['email'], error: 'This address is on the list already. Edit it there' },
+  );
   const add = t('Add staff', '담당자 추가');
   return (
     <Page
@@ -37,11 +44,10 @@ export default function StaffPage(): ReactElement {
         </Button>
       }
     >
-      <Loaded query={useRoute(listStaff)}>
+      <Loaded query={query}>
         {({ staff }) => (
           <DataTable
             rows={staff}
-
             columns={{
               [t('Address', '주소')]: (one) => one.email,
               [t('Role', '역할')]: (one) =>
@@ -63,7 +69,7 @@ export default function StaffPage(): ReactElement {
         <Editor
           title={editing.email || add}
           initial={editing}
-          schema={saveStaff.body}
+          schema={editing.email ? saveStaff.body : newcomer}
           save={(body) => api(saveStaff, { body })}
           onClose={() => setEditing(undefined)}
         >

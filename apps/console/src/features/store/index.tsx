@@ -60,6 +60,8 @@ function Counter({ name, usedToday }: { name: string; usedToday: number }): Reac
             maxLength={40}
             label={t('Coupon code', '쿠폰 코드')}
             value={typed}
+            // A handheld scanner's next code then replaces one that was unknown.
+            onFocus={({ target }) => target.select()}
             onChange={({ target }) => setTyped(target.value)}
           />
           <Button size="xl" type="submit" loading={looking.isPending}>

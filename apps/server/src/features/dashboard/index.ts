@@ -32,10 +32,10 @@ export const dashboardFeature: Feature = {
     },
   ],
   endpoints: (context) => [
-    endpoint(getDashboard, async () => {
+    endpoint(getDashboard, async ({ query }) => {
       const last = tallies.get(context)?.last;
-      if (!last) return { ...(await recount(context)), isRecounting: false };
-      const isRecounting = Math.abs(context.clock.now() - last.finishedAt) > FRESH_FOR;
+      const isRecounting = !last || Math.abs(context.clock.now() - last.finishedAt) > FRESH_FOR;
+      if (!last || (isRecounting && query.fresh)) return { ...(await recount(context)), isRecounting: false };
       if (isRecounting)
         recount(context).catch((err: unknown) => context.log.error({ err }, 'could not count the dashboard'));
       return { ...last.figures, isRecounting };

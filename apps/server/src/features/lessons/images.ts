@@ -9,7 +9,7 @@ import { endpoint, RawReply, type Endpoint } from '../../platform/http/endpoint.
 import { notFound } from '../../platform/http/errors.ts';
 import { audited } from '../staff/index.ts';
 
-/** Never SVG, which can carry scripts. */
+/** An upload is never SVG, which can carry scripts. */
 const ALLOWED = ['image/png', 'image/jpeg', 'image/webp'];
 
 export const imageEndpoints = (context: Context): Endpoint[] => [
@@ -30,6 +30,12 @@ export const imageEndpoints = (context: Context): Endpoint[] => [
     return { path: LESSON_IMAGE_PATH + id };
   }),
   endpoint(getLessonImage, async ({ params }) => {
+    const drawn = (await import('./starter/index.ts')).starterPictures.get(params.id);
+    if (drawn)
+      return new RawReply(drawn, {
+        'content-type': 'image/svg+xml',
+        'cache-control': 'public, max-age=604800',
+      });
     const image = await context.db.read
       .selectFrom('lesson_images')
       .selectAll()

@@ -6,9 +6,13 @@ import {
   saveLesson,
   uploadLessonImage,
 } from '@campus/contract/lessons';
+import { DAYS_UNTIL_PURGE } from '@campus/domain/accounts';
+import { lessonHtml } from '@campus/domain/lesson-page';
 import { authoredLessonSchema } from '@campus/domain/lessons';
+import { EARNING_RECORDS_PER_DAY, POINTS_PER_RECORD } from '@campus/domain/points';
 import { expect, test } from 'vitest';
 import { campusForTest, outcome, upload } from '../../testing/index.ts';
+import { starterLessons } from './starter/index.ts';
 
 test('the answer never leaves the server, and a lesson pays once however it is edited', async () => {
   const campus = await campusForTest();
@@ -35,9 +39,25 @@ test('the answer never leaves the server, and a lesson pays once however it is e
     body: { status: 'published', lesson: { ...quiz.lesson, points: 500 } },
   });
   expect([await answer({ answerIndex }), await member.balance()]).toEqual([
-    { completed: true, points: 10 },
-    10,
+    { completed: true, points: 5 },
+    5,
   ]);
+});
+
+test('deleting an account to take the starter library again costs more points than it earns', () => {
+  const forgone = (DAYS_UNTIL_PURGE - 1) * EARNING_RECORDS_PER_DAY * POINTS_PER_RECORD;
+  expect(starterLessons.reduce((sum, { lesson }) => sum + lesson.points, 0)).toBeLessThan(forgone);
+});
+
+test('each starter lesson shows a picture of its own in both languages', async () => {
+  const { app } = await campusForTest();
+  const drawn = new Set();
+  for (const body of starterLessons.flatMap(({ lesson }) => Object.values(lesson.body))) {
+    const reply = await app.inject(/<img src="(.+?)"/.exec(lessonHtml(body))[1]);
+    expect(reply.headers['content-type']).toContain('image/svg+xml');
+    drawn.add(reply.body);
+  }
+  expect(drawn.size).toBe(starterLessons.length);
 });
 
 test('an SVG, and an image over the limit, are refused', async () => {

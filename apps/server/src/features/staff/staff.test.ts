@@ -90,4 +90,10 @@ test('the dashboard hides groups of fewer than ten', async () => {
   expect(await api(getDashboard)).toMatchObject({ members: null, isRecounting: true });
   await expect.poll(read).toEqual([10, 50, 50]);
   expect(await api(getDashboard)).toMatchObject({ countedAt: campus.clock.now(), isRecounting: false });
+  await campus.member();
+  campus.clock.advance(6000);
+  expect(await api(getDashboard, { query: { fresh: 'yes' } })).toMatchObject({
+    members: 11,
+    isRecounting: false,
+  });
 });
