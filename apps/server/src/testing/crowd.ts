@@ -11,6 +11,7 @@ import { testProfile } from './campus.ts';
 
 export interface CrowdMember {
   id: string;
+  email: string;
   token: string;
 }
 
@@ -29,7 +30,7 @@ export function addCrowd(context: Context, count: number): Promise<CrowdMember[]
         device: { kind: 'phone', name: 'Phone' },
         method: 'mail',
       });
-      crowd.push({ id: member.id, token });
+      crowd.push({ id: member.id, email: member.email, token });
     }
     await withMembers(
       context,

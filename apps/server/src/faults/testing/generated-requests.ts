@@ -3,7 +3,8 @@ import { findProblems } from '../../features/operations/index.ts';
 import { runAllJobs } from '../../platform/jobs.ts';
 import { seededRandom } from '../../platform/random.ts';
 import type { TestCampus } from '../../testing/campus.ts';
-import { FILES, FRESH, FRESH_NUMBER, prepareCampus, syncSchemas } from './request-fixtures.ts';
+import { FILES } from '../../testing/files.ts';
+import { FRESH, FRESH_NUMBER, prepareCampus, syncSchemas } from './request-fixtures.ts';
 import { ODD_BODIES, ODD_VALUES, placesIn, replaced, toJson, toUrlPart, validValue } from './values.ts';
 
 const TRIES_FOR_SUCCESS = 25;
