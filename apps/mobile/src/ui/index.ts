@@ -1,3 +1,4 @@
+export * from './amend';
 export * from './button';
 export * from './choices';
 export * from './feedback';

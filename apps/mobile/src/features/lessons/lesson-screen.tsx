@@ -68,41 +68,18 @@ function ActivitySheet({
         />
       ) : (
         !draft.isLoading && (
-          <ReflectionField
-            question={said(activity.question)}
-            initial={draft.value.reflection ?? ''}
+          <TextField
+            multiline
+            autoFocus
+            label={said(activity.question)}
+            hint={t('Only you can read this.', '나만 볼 수 있어요.')}
+            maxLength={lessonLimits.reflection}
+            value={draft.value.reflection ?? ''}
             onChange={(reflection) => draft.setValue({ reflection })}
           />
         )
       )}
     </Sheet>
-  );
-}
-
-/** Holds the text itself, since a draft comes back a moment later, which would break Korean composition. */
-function ReflectionField({
-  question,
-  initial,
-  onChange,
-}: {
-  question: string;
-  initial: string;
-  onChange: (text: string) => void;
-}): ReactElement {
-  const [text, setText] = useState(initial);
-  return (
-    <TextField
-      multiline
-      autoFocus
-      label={question}
-      hint={t('Only you can read this.', '나만 볼 수 있어요.')}
-      maxLength={lessonLimits.reflection}
-      value={text}
-      onChange={(typed) => {
-        setText(typed);
-        onChange(typed);
-      }}
-    />
   );
 }
 

@@ -7,13 +7,16 @@ import { useRow, useStore } from '@/platform/data';
 import { t } from '@/platform/i18n';
 import { askToBePunctual, hasNotifications } from '@/platform/notifications';
 import { useOnMount } from '@/platform/on-mount';
-import { attempt, Button, Checkbox, Notice } from '@/ui';
+import { amend, attempt, Button, Checkbox, Notice } from '@/ui';
 import { askForPermission, usePermission } from './permission';
 
 export function useReminderSettings(): [ReminderSettings, (change: Partial<ReminderSettings>) => void] {
   const store = useStore();
   const settings = useRow(reminderSettings, OWN_ROW_ID).data ?? defaultReminderSettings;
-  return [settings, (change) => attempt(store.put(reminderSettings, OWN_ROW_ID, { ...settings, ...change }))];
+  return [
+    settings,
+    (change) => amend(store, reminderSettings, { id: OWN_ROW_ID, defaults: settings, change }),
+  ];
 }
 
 /** Shown wherever a reminder is switched on, so that the first one asks for the permission. */

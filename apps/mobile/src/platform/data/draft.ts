@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useStore } from './context';
 
 export interface Draft<Value> {
@@ -19,11 +20,15 @@ export function useDraft<Value>(key: string, initial: Value): Draft<Value> {
     queryFn: async () => ({ kept: await store.getLocal<Value>(`draft:${key}`) }),
     staleTime: Infinity,
   });
+  // The query reports a change a moment later, by when the next key may have built on the old value.
+  const [edited, setEdited] = useState<{ key: string; kept: Value | undefined }>();
   const keep = (kept: Value | undefined): void => {
+    setEdited({ key, kept });
     void queries.cancelQueries({ queryKey });
     queries.setQueryData(queryKey, { kept });
     // On a full disk the draft lives on in memory, and saving the form reports the cause.
     store.setLocal(`draft:${key}`, kept).catch(() => undefined);
   };
-  return { value: data?.kept ?? initial, isLoading: isPending, setValue: keep, clear: () => keep(undefined) };
+  const value = (edited?.key === key ? edited : data)?.kept ?? initial;
+  return { value, isLoading: isPending, setValue: keep, clear: () => keep(undefined) };
 }

@@ -6,7 +6,7 @@ import { useAction } from '@/platform/action';
 import { useStore, useSync } from '@/platform/data';
 import { t } from '@/platform/i18n';
 import { endSession } from '@/platform/session';
-import { attempt, Button, Card, Checkbox, Chips, Confirm, ListRow, optionsOf, Screen } from '@/ui';
+import { amend, Button, Card, Checkbox, Chips, Confirm, ListRow, optionsOf, Screen } from '@/ui';
 import { useAccount, usePreferences } from '../member';
 import { PasswordSheet } from './password-sheet';
 import { ProfileSheet } from './profile-sheet';
@@ -19,7 +19,7 @@ export default function SettingsScreen(): ReactElement {
   const [sheet, setSheet] = useState<'profile' | 'password' | 'unsent'>();
   const close = (): void => setSheet(undefined);
   const choose = (change: Partial<Preferences>): void =>
-    attempt(store.put(preferences, OWN_ROW_ID, { ...chosen, ...change }));
+    amend(store, preferences, { id: OWN_ROW_ID, defaults: chosen, change });
   const signingOut = useAction(async () => {
     await syncNow();
     if ((await store.pendingCount()) + (await store.needsAttention()).length > 0) setSheet('unsent');
