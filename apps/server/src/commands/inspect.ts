@@ -1,11 +1,17 @@
 import { statSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { importAnswersSchema } from '@campus/contract/imports';
+import { encodings } from '@campus/domain/encodings';
 import { LISTED_SKIPS, skipReasons, UnreadableFile } from '@campus/domain/imports';
 import { readFile } from '../features/imports/reading/index.ts';
 import { CommandError } from '../platform/command.ts';
 
-const OPTIONS = { dateOrder: 'date-order', weightUnit: 'weight-unit', glucoseUnit: 'glucose-unit' } as const;
+const OPTIONS = {
+  encoding: 'encoding',
+  dateOrder: 'date-order',
+  weightUnit: 'weight-unit',
+  glucoseUnit: 'glucose-unit',
+} as const;
 
 export async function run(args: string[]): Promise<void> {
   const options = Object.fromEntries(
@@ -21,7 +27,7 @@ export async function run(args: string[]): Promise<void> {
   );
   if (!answers.success)
     throw new CommandError(
-      'Use --date-order dmy|mdy|ymd, --weight-unit kg|lb and --glucose-unit mg/dL|mmol/L.',
+      `Use --date-order dmy|mdy|ymd, --weight-unit kg|lb, --glucose-unit mg/dL|mmol/L and --encoding ${encodings.join('|')}.`,
     );
 
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();

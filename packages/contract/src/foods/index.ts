@@ -1,4 +1,5 @@
 import { foodSchema } from '@campus/domain/foods';
+import { encodings } from '@campus/domain/encodings';
 import * as z from 'zod';
 import { defineCollection } from '../collection.ts';
 import { defineRoute, emptyReply, idSchema } from '../route.ts';
@@ -82,7 +83,10 @@ export const importMenu = defineRoute({
   path: '/api/console/menus',
   summary: 'Preview a CSV or xlsx menu of up to 20 MB and 20,000 foods, or with `store` add its foods',
   access: 'operator',
-  query: menuChoicesSchema.extend({ store: z.literal('yes').optional() }),
+  query: menuChoicesSchema.extend({
+    encoding: z.enum(encodings).optional(),
+    store: z.literal('yes').optional(),
+  }),
   consumes: 'application/octet-stream',
   response: menuPreviewSchema,
 });

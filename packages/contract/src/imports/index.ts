@@ -1,9 +1,11 @@
+import { encodings } from '@campus/domain/encodings';
 import { instantSchema } from '@campus/domain/time';
 import * as z from 'zod';
 import { defineCollection } from '../collection.ts';
 import { defineRoute, emptyReply, idParams } from '../route.ts';
 
 export const importAnswersSchema = z.object({
+  encoding: z.enum(encodings).optional(),
   dateOrder: z.enum(['dmy', 'mdy', 'ymd']).optional(),
   weightUnit: z.enum(['kg', 'lb']).optional(),
   glucoseUnit: z.enum(['mg/dL', 'mmol/L']).optional(),
@@ -46,7 +48,7 @@ export const previewImport = defineRoute({
   method: 'POST',
   path: '/api/imports',
   summary:
-    'Read a file and say what it would add. Refuses with `question` where a unit or the order of a date is undecidable',
+    'Read a file and say what it would add. Refuses with `question` where the encoding, a unit or the order of a date is undecidable',
   access: 'member',
   query: importAnswersSchema.extend({ timeZone: z.string().max(80) }),
   consumes: 'application/octet-stream',

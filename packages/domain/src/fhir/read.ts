@@ -1,4 +1,3 @@
-import * as z from 'zod';
 import { bmiOf } from '../checkups/index.ts';
 import {
   convert,
@@ -8,72 +7,17 @@ import {
   type Measure,
   type SkipReason,
 } from '../imports/index.ts';
-import {
-  dayNumber,
-  DAY,
-  HOUR,
-  instantInZone,
-  isoDateSchema,
-  type Instant,
-  type IsoDate,
-} from '../time/index.ts';
+import { instantInZone, isoDateSchema, type Instant, type IsoDate } from '../time/index.ts';
 import { GLUCOSE_FASTING_UNKNOWN, LOINC, loincCodes, ORIGIN_TAG } from './codes.ts';
+import { holdsSeveralPeople } from './people.ts';
+import { entriesIn, resourceSchema, type Part, type Resource } from './resources.ts';
 
-/** A field of the wrong shape counts as absent, so that one odd entry costs only itself. */
-const maybe = <Schema extends z.ZodType>(schema: Schema) => schema.optional().catch(undefined);
-const text = maybe(z.string());
-const codings = maybe(z.array(z.object({ system: text, code: text, display: text })));
-const part = z.object({
-  code: maybe(z.object({ coding: codings, text })),
-  valueQuantity: maybe(z.object({ value: maybe(z.number()), comparator: text, code: text, unit: text })),
-});
-const resourceSchema = part.extend({
-  resourceType: z.string(),
-  id: text,
-  status: text,
-  meta: maybe(z.object({ tag: codings })),
-  effectiveDateTime: text,
-  effectiveInstant: text,
-  effectivePeriod: maybe(z.object({ start: text, end: text })),
-  issued: text,
-  component: maybe(z.array(part)),
-  note: maybe(z.array(z.object({ text }))),
-  result: maybe(z.array(z.object({ reference: text }))),
-  contained: maybe(z.array(z.unknown())),
-  entry: maybe(z.array(z.object({ fullUrl: text, resource: z.unknown().optional() }).catch({}))),
-});
-type Resource = z.infer<typeof resourceSchema>;
-type Part = z.infer<typeof part>;
-
-interface Entry {
-  resource: Resource;
-  fullUrl?: string;
-  parent?: Resource;
-}
-
-const MAX_NESTING = 5;
 const MEASURES = new Map(
   Object.entries(loincCodes).flatMap(([measure, codes]) =>
     codes.map((code) => [code, measure as Measure] as const),
   ),
 );
 export const AFTER_MEAL_TEXT = 'Glucose after a meal';
-
-function entriesIn(json: unknown, depth: number, place: Omit<Entry, 'resource'> = {}): Entry[] {
-  const resource = resourceSchema.safeParse(json).data;
-  if (!resource) return [];
-  if (depth > MAX_NESTING)
-    throw new UnreadableFile('not_recognised', `The bundle nests more than ${MAX_NESTING} deep.`);
-  if (resource.resourceType === 'Bundle')
-    return (resource.entry ?? []).flatMap(({ fullUrl, resource: inner }) =>
-      entriesIn(inner, depth + 1, { fullUrl }),
-    );
-  const contained = resource.resourceType === 'DiagnosticReport' ? (resource.contained ?? []) : [];
-  return [
-    { resource, ...place },
-    ...contained.flatMap((inner) => entriesIn(inner, depth + 1, { parent: resource })),
-  ];
-}
 
 const effectiveOf = (resource?: Resource): string | undefined =>
   resource?.effectiveDateTime ??
@@ -87,10 +31,10 @@ function whenOf(
 ): { date: IsoDate; instant: Instant } | undefined {
   const date = isoDateSchema.safeParse(written?.slice(0, 10)).data;
   if (!written || !date) return undefined;
-  const hasZone = /T.*(Z|[+-]\d\d:\d\d)$/.test(written);
-  const time =
-    written === date ? dayNumber(date) * DAY + 12 * HOUR : Date.parse(hasZone ? written : `${written}Z`);
-  return Number.isNaN(time) ? undefined : { date, instant: hasZone ? time : instantInZone(time, timeZone) };
+  const [, clock, zone] =
+    /^[T ]([\d:.]+) ?(Z|[+-]\d\d:?\d\d)?$/i.exec(written.slice(10).trimEnd() || 'T12:00') ?? [];
+  const time = clock ? Date.parse(`${date}T${clock}${zone ?? 'Z'}`) : NaN;
+  return Number.isNaN(time) ? undefined : { date, instant: zone ? time : instantInZone(time, timeZone) };
 }
 
 const loincOf = ({ code }: Part): string[] =>
@@ -136,12 +80,7 @@ export function readFhir(documents: readonly unknown[], findings: Findings, time
     throw new UnreadableFile('not_recognised', 'This JSON is not FHIR: it has no resourceType.');
   }
   const entries = documents.flatMap((json) => entriesIn(json, 0));
-  const patients = new Set(
-    entries
-      .filter(({ resource }) => resource.resourceType === 'Patient')
-      .map(({ resource, fullUrl }) => resource.id ?? fullUrl),
-  );
-  if (patients.size > 1)
+  if (holdsSeveralPeople(entries))
     throw new UnreadableFile('several_people', 'The bundle holds the records of more than one person.');
   findings.sources.add('FHIR');
   const reports = new Map(
@@ -164,8 +103,7 @@ export function readFhir(documents: readonly unknown[], findings: Findings, time
       (one) => measureOf(one) && (isHome || measureOf(one) !== 'MINUTES'),
     );
     if (parts.length === 0) return findings.skip(where, 'not_kept');
-    if (resource.status === 'cancelled' || resource.status === 'entered-in-error')
-      return findings.skip(where, 'cancelled');
+    if (/cancelled|entered-in-error/i.test(resource.status ?? '')) return findings.skip(where, 'cancelled');
     const report = parent ?? (fullUrl ? reports.get(fullUrl) : undefined) ?? reports.get(`Observation/${id}`);
     const when = whenOf(
       effectiveOf(resource) ?? effectiveOf(report) ?? resource.issued ?? report?.issued,

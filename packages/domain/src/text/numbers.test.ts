@@ -11,7 +11,7 @@ test('a decimal comma and a decimal point read the same', () => {
   expect(parseDecimal('７２.５')).toBe(72.5);
 });
 
-test.each(['72abc', '', ' ', '1e3', '0x10', '1.2.3', '1,2,3', 'Infinity', '.'])(
+test.each(['72abc', '', ' ', '1e3', '1e+999', '0x10', '1.2.3', '1,2,3', 'Infinity', '.'])(
   '%j is not a number',
   (typed) => {
     expect(parseDecimal(typed)).toBeUndefined();
@@ -25,5 +25,13 @@ test('rounding follows the written digits', () => {
 });
 
 test('an amount may group its thousands', () => {
-  expect(['2,500', '1 250', '-12,000.5', '2,5', '0,125', '2.500', '2,50,0'].map(parseAmount)).toEqual([2500, 1250, -12000.5, 2.5, 0.125, 2.5, undefined]);
+  expect(['2,500', '1 250', '-12,000.5', '2,5', '0,125', '2.500', '2,50,0'].map(parseAmount)).toEqual([
+    2500,
+    1250,
+    -12000.5,
+    2.5,
+    0.125,
+    2.5,
+    undefined,
+  ]);
 });

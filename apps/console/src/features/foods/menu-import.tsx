@@ -1,26 +1,44 @@
+import { errorCode } from '@campus/contract';
 import { importMenu, menuFields, type MenuChoices } from '@campus/contract/foods';
+import { encodingNames, encodingQuestion, encodings, type Encoding } from '@campus/domain/encodings';
 import { Button, Group, SimpleGrid, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { upload, useChange } from '@/platform/api';
-import { formatNumber, t } from '@/platform/i18n';
+import { formatNumber, said, t } from '@/platform/i18n';
 import { Choice, DataTable, Failure, Loaded, Panel } from '@/ui';
 import { fieldNames, foodColumns, problemNames } from './names';
 
 export function MenuImport({ file, onClose }: { file: File; onClose: () => void }): ReactElement {
   const [chosen, setChosen] = useState<MenuChoices>({});
+  const [encoding, setEncoding] = useState<Encoding>();
   const preview = useQuery({
-    queryKey: ['menu', file.name, file.lastModified, chosen],
-    queryFn: () => upload(importMenu, file, chosen),
+    queryKey: ['menu', file.name, file.lastModified, chosen, encoding],
+    queryFn: () => upload(importMenu, file, { ...chosen, encoding }),
     placeholderData: keepPreviousData,
     staleTime: 'static',
     gcTime: 0,
   });
   const storing = useChange(
-    () => upload(importMenu, file, { ...chosen, store: 'yes' }),
+    () => upload(importMenu, file, { ...chosen, encoding, store: 'yes' }),
     t('The foods were added', '음식을 추가했어요'),
   );
   const accepted = formatNumber(preview.data?.accepted ?? 0);
+  if (errorCode(preview.error) === 'question')
+    return (
+      <Panel title={said(encodingQuestion)}>
+        <Group gap="xs">
+          {encodings.map((option) => (
+            <Button key={option} variant="default" onClick={() => setEncoding(option)}>
+              {said(encodingNames[option])}
+            </Button>
+          ))}
+          <Button variant="subtle" onClick={onClose}>
+            {t('Cancel', '취소')}
+          </Button>
+        </Group>
+      </Panel>
+    );
   return (
     <>
       <Failure error={storing.error} />

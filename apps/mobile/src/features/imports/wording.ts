@@ -1,7 +1,8 @@
 import type { ImportPreview } from '@campus/contract/imports';
+import { encodingNames, encodingQuestion, type Encoding } from '@campus/domain/encodings';
 import { typeNames } from '@/features/records';
 import type { Wording } from '@/platform/errors';
-import { formatNumber, formatWhen, t } from '@/platform/i18n';
+import { formatNumber, formatWhen, said, t } from '@/platform/i18n';
 
 export const fileProblems = (): Wording => ({
   not_recognised: t(
@@ -21,8 +22,8 @@ export const fileProblems = (): Wording => ({
     '측정값 100만 건 또는 검진 5,000건을 넘어요. 파일을 나눠 주세요.',
   ),
   several_people: t(
-    'The file holds the records of more than one person. Nothing was stored.',
-    '여러 사람의 기록이 들어 있어요. 아무것도 저장하지 않았어요.',
+    'The file holds the records of more than one person. If they are all yours, import each clinic’s file by itself. Nothing was stored.',
+    '여러 사람의 기록이 들어 있어요. 모두 본인의 기록이라면 병원별로 따로 가져와 주세요. 아무것도 저장하지 않았어요.',
   ),
   empty_file: t('The file is empty.', '빈 파일이에요.'),
   not_found: t(
@@ -32,16 +33,18 @@ export const fileProblems = (): Wording => ({
 });
 
 export const questionText = (about: string, example: string): string =>
-  about === 'dateOrder'
-    ? t(`How is the date “${example}” written?`, `“${example}” 날짜는 어떤 순서인가요?`)
-    : t(`Which unit is ${example} in?`, `${example}의 단위는 무엇인가요?`);
+  about === 'encoding'
+    ? said(encodingQuestion)
+    : about === 'dateOrder'
+      ? t(`How is the date “${example}” written?`, `“${example}” 날짜는 어떤 순서인가요?`)
+      : t(`Which unit is ${example} in?`, `${example}의 단위는 무엇인가요?`);
 
 export const answerText = (option: string): string =>
   ({
     dmy: t('Day, month, year', '일, 월, 연도'),
     mdy: t('Month, day, year', '월, 일, 연도'),
     ymd: t('Year, month, day', '연도, 월, 일'),
-  })[option] ?? option;
+  })[option] ?? said(encodingNames[option as Encoding] ?? option);
 
 export function countsText(counts: ImportPreview['counts']): string[] {
   const names: Record<string, string> = { ...typeNames(), checkups: t('Checkups', '건강검진') };

@@ -2,9 +2,11 @@ import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { encodings, type Encoding } from '@campus/domain/encodings';
 import { importLimits, UnreadableFile } from '@campus/domain/imports';
+import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import yauzl from 'yauzl';
-import { csvTable, decodeText, workbookTables, type Table } from './table.ts';
+import { csvTable, workbookTables, type Table } from './table.ts';
 
 /** A file, or one inside a zip. */
 export interface Document {
@@ -17,12 +19,26 @@ export interface Document {
 const MAX_PACKING = 200;
 const WORKBOOK_BYTES = 2 * importLimits.documentBytes;
 
-export const tooLarge = (what: string, bytes: number): UnreadableFile =>
+const tooLarge = (what: string, bytes: number): UnreadableFile =>
   new UnreadableFile('too_large', `${what} is over the size limit of ${bytes / 2 ** 20} MB.`);
 
-export async function textOf(document: Document): Promise<string> {
+const UNREADABLE_LETTER = '\uFFFD';
+
+function decodeText(bytes: Buffer, encoding: Encoding | undefined): string {
+  const text = legacyHookDecode(bytes, encoding);
+  const lostLetters = text.includes(UNREADABLE_LETTER) && !bytes.includes(UNREADABLE_LETTER);
+  // A file with a zero byte, such as a PDF, is not text in any of the encodings on offer.
+  if (!lostLetters || encoding || bytes.includes(0)) return text;
+  throw new UnreadableFile('question', 'The file is not in UTF-8, and does not say which encoding it has.', {
+    about: 'encoding',
+    options: [...encodings],
+    example: '',
+  });
+}
+
+export async function textOf(document: Document, encoding?: Encoding): Promise<string> {
   if (document.size > importLimits.documentBytes) throw tooLarge('The file', importLimits.documentBytes);
-  return decodeText(await buffer(await document.open()));
+  return decodeText(await buffer(await document.open()), encoding);
 }
 
 export async function startOf(document: Document): Promise<Buffer> {
@@ -89,7 +105,7 @@ export async function withOpened<Result>(
 }
 
 /** The sheets of a workbook, or a CSV file as one sheet. */
-export const openTables = (path: string): Promise<Table[]> =>
+export const openTables = (path: string, encoding?: Encoding): Promise<Table[]> =>
   withOpened(path, async (opened) =>
-    'tables' in opened ? opened.tables : [csvTable(decodeText(await readFile(path)))],
+    'tables' in opened ? opened.tables : [csvTable(decodeText(await readFile(path), encoding))],
   );

@@ -1,8 +1,5 @@
-import { isUtf8 } from 'node:buffer';
 import { UnreadableFile } from '@campus/domain/imports';
-import { detect } from 'chardet';
 import { parse } from 'csv-parse/sync';
-import iconv from 'iconv-lite';
 
 export type RowVisitor = (cells: string[], line: number) => void;
 
@@ -15,9 +12,6 @@ export interface Table {
 
 const HEAD_ROWS = 30;
 const MAX_ROW_BYTES = 256 * 1024;
-
-export const decodeText = (bytes: Buffer): string =>
-  iconv.decode(bytes, isUtf8(bytes) ? 'utf8' : (detect(bytes.subarray(0, 2 ** 18)) ?? 'latin1'));
 
 /** Commas also stand in numbers and dates, so a tab or semicolon on most lines outranks them. */
 function delimiterOf(text: string): string {

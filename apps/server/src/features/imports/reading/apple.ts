@@ -2,6 +2,8 @@ import { convert, unitNamed, UnreadableFile, type Findings, type Measure } from 
 import { SaxesParser } from 'saxes';
 import type { Document } from '../../../platform/files/open.ts';
 
+export const APPLE_HEALTH = 'Apple Health';
+
 const MEASURES = new Map<string | undefined, Measure>([
   ['HKQuantityTypeIdentifierBodyMass', 'WEIGHT'],
   ['HKQuantityTypeIdentifierBloodGlucose', 'GLU'],
@@ -94,7 +96,7 @@ export async function readApple(document: Document, findings: Findings): Promise
     }
   }
   parser.close();
-  findings.sources.add('Apple Health');
+  findings.sources.add(APPLE_HEALTH);
   for (const [takenAt, { SBP, DBP }] of pressures) {
     const where = `pressure at ${new Date(takenAt).toISOString()}`;
     if (SBP === undefined || DBP === undefined) findings.skip(where, 'half_pressure');

@@ -15,6 +15,7 @@ export type Role =
   | 'medication'
   | 'dose'
   | 'food'
+  | 'kind'
   | 'ignored';
 
 const any = (names: string): RegExp => new RegExp(`^(${names.trim().split(/\s+/).join('|')})$`);

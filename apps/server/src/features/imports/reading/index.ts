@@ -3,7 +3,7 @@ import { Findings, importLimits, UnreadableFile } from '@campus/domain/imports';
 import type { Instant } from '@campus/domain/time';
 import { startOf, textOf, withOpened, type Document } from '../../../platform/files/open.ts';
 import { csvTable, type Table } from '../../../platform/files/table.ts';
-import { isAppleExport, readApple } from './apple.ts';
+import { APPLE_HEALTH, isAppleExport, readApple } from './apple.ts';
 import { layoutOf } from './layout.ts';
 import { isOwnExport, readOwnExport } from './own-export.ts';
 import { spreadsheet } from './sources.ts';
@@ -26,6 +26,7 @@ function parseJson(text: string): unknown {
 /** Recognises a file by what it holds and reads it. The one way in for uploads and for `inspect`. */
 export async function readFile(path: string, options: ReadOptions, now: Instant): Promise<Findings> {
   const findings = new Findings(now);
+  const fhirDocuments: unknown[] = [];
 
   function takeTable(table: Table, name: string, exportsOnly = false): void {
     if (isOwnExport(table)) return readOwnExport(table, findings, options.timeZone);
@@ -40,13 +41,12 @@ export async function readFile(path: string, options: ReadOptions, now: Instant)
     const isAlone = among.length === 1;
     if (!isAlone && (document.size > importLimits.documentBytes || document.name.endsWith('.xml')))
       return findings.skip(document.name, 'not_kept');
-    const text = await textOf(document);
+    const text = await textOf(document, options.encoding);
     if (!/^\s*(\{|\[\s*[[{\]])/.test(text))
       return text.slice(0, 1000).includes('\0')
         ? undefined
         : takeTable(csvTable(text), document.name, among.length > 5);
-    if (isAlone || /"resourceType"/.test(text.slice(0, 1000)))
-      readFhir([parseJson(text)], findings, options.timeZone);
+    if (isAlone || /"resourceType"/.test(text.slice(0, 1000))) fhirDocuments.push(parseJson(text));
   }
 
   await withOpened(path, async (opened) => {
@@ -62,6 +62,12 @@ export async function readFile(path: string, options: ReadOptions, now: Instant)
     const documents = candidates.filter(({ name }) => !isOurs || !name.endsWith('fhir-bundle.json'));
     for (const document of documents) await take(document, documents);
   });
+  // Apple's export is one person's, though each of their clinics knows them by another id.
+  const ofOnePerson = findings.sources.has(APPLE_HEALTH)
+    ? fhirDocuments.map((one) => [one])
+    : [fhirDocuments];
+  for (const documents of ofOnePerson)
+    if (documents.length > 0) readFhir(documents, findings, options.timeZone);
   if (findings.sources.size === 0) {
     throw new UnreadableFile(
       'not_recognised',

@@ -35,15 +35,18 @@ function holdsCheckups(columns: Column[]): boolean {
   return has('BMI', 'WAIST') && !has('WEIGHT', 'time');
 }
 
+const roleIn = ({ positions, headings }: Source, heading: string, index: number): Role | undefined =>
+  positions
+    ? (positions[index] ?? 'ignored')
+    : headings?.find(([, pattern]) => pattern.test(plainHeading(heading)))?.[0];
+
 /** Finds the row of headings, under any title, and what each column holds. */
 export function layoutOf({ head }: Table): Layout | undefined {
   let above = '';
   for (const { cells, line } of head) {
     above += `${cells.map(plainHeading).join(',')}\n`;
     let source = sources.find(({ recognise }) => recognise.test(above)) ?? spreadsheet;
-    const all = cells.map((cell, index) =>
-      columnOf(cell, index, source.positions && (source.positions[index] ?? 'ignored')),
-    );
+    const all = cells.map((cell, index) => columnOf(cell, index, roleIn(source, cell, index)));
     if (source.name === 'Omron' && holdsCheckups(all)) source = spreadsheet;
     const columns = all.filter(
       ({ role, heading }) =>

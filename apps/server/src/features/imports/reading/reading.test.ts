@@ -65,9 +65,68 @@ test.each([
   ],
   ["Excel's day numbers", 'date\tweight_kg\tblood pressure\n45738.79861111\t70.4\t124/79\n'],
   ['Korean in UTF-8', `\uFEFF${KOREAN}`],
-  ['Korean in CP949', iconv.encode(KOREAN, 'cp949')],
+  ['numbers with an exponent', 'date;weight kg;sys;dia\n2025-03-22 19:10;7,04E+01;1.24E+02;7.9e+1\n'],
   ['Korean in UTF-16', iconv.encode(KOREAN.replaceAll(',', '\t'), 'utf16')],
 ])('%s reads like a clean file', async (_, content) => expect(await brief(saved(content))).toEqual(CLEAN));
+
+test.each([
+  ['windows-949', '똠양꿍'],
+  ['windows-1252', 'café – 36°'],
+  ['shift_jis', '朝食'],
+  ['gbk', '早餐'],
+])('a file in %s is asked about, and then keeps every letter', async (encoding, note) => {
+  const path = saved(iconv.encode(`date,bp,note\n2025-03-22,124/79,${note}\n`, encoding));
+  expect(await brief(path)).toBe('encoding');
+  expect((await read(path, { encoding })).measurements).toMatchObject([{ note }]);
+});
+
+test.each([
+  'Scan Glucose mg/dL,Mine,Record Type,Historic Glucose mg/dL,Device Timestamp\n,x,0,99,2025-03-22 07:00\n,x,6,,2025-03-22 08:00',
+  'Gerät,Nr,Zeit,Typ,Verlauf mg/dL,Scan mg/dL,a,b,c,d,e,f,g,h,Streifen mg/dL,i\nL,1,22.03.2025 07:00,0,99,,,,,,,,,,,',
+  'Glucose Value (mg/dL),Event Subtype,Timestamp,Event Type\n99,,2025-03-22T07:00,EGV.\n250,High,2025-03-22T08:00,Alert',
+])('a glucose sensor’s export gives only its readings, however its columns lie (%#)', async (content) =>
+  expect(await brief(saved(content))).toEqual(['glucose 03-22T07:00 99']),
+);
+
+describe('FHIR', () => {
+  const weighing = (subject, value = 70.4, effectiveDateTime = '2025-03-22T19:10:00+09:00') => ({
+    resource: {
+      resourceType: 'Observation',
+      code: { coding: [{ system: 'http://loinc.org', code: '29463-7' }] },
+      valueQuantity: { value, code: 'kg' },
+      subject,
+      effectiveDateTime,
+    },
+  });
+  const of = (reference) => weighing({ reference });
+  const bundle = (...entry) => JSON.stringify({ resourceType: 'Bundle', entry });
+  const patient = { fullUrl: 'urn:uuid:1f', resource: { resourceType: 'Patient', id: 'a' } };
+
+  test.each([
+    ['references', [of('Patient/a'), of('Patient/b')]],
+    ['a patient and a reference', [patient, of('Patient/b')]],
+    ['identifiers', ['1', '2'].map((value) => weighing({ identifier: { value } }))],
+    ['names', ['A', 'B'].map((display) => weighing({ display }))],
+  ])('two people are refused, told apart by %s', async (_, entries) =>
+    expect(await brief(saved(bundle(...entries)))).toBe('several_people'),
+  );
+
+  test('one person may be referred to in several ways', async () => {
+    const references = ['Patient/a', 'urn:uuid:1f', 'https://clinic.example/Patient/a/_history/2'];
+    expect(await brief(saved(bundle(patient, ...references.map(of))))).toHaveLength(3);
+  });
+
+  test("two people's files are refused in a zip, but not two clinics' in Apple's export", async () => {
+    const files = { 'a.json': bundle(of('Patient/a')), 'b.json': bundle(of('Patient/b')) };
+    expect(await brief(await zipped(files))).toBe('several_people');
+    expect(await brief(await zipped({ ...files, 'export.xml': '<HealthData></HealthData>' }))).toHaveLength(
+      2,
+    );
+  });
+
+  test('a number in quotes, a space before the time and an offset without its colon are read', async () =>
+    expect(await brief(saved(bundle(weighing({}, '70.4', '2025-03-22 11:10:00+0100'))))).toEqual([CLEAN[1]]));
+});
 
 test('a time that cannot be read skips its row, and an empty one is noon', async () => {
   const { measurements, skipped } = await read(

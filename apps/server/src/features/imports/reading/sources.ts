@@ -8,14 +8,18 @@ export interface Source {
   recognise: RegExp;
   /** Roles by position, where headings are translated. Other columns are not read. */
   positions?: Record<number, Role>;
+  /** Roles by the export's own headings, as `plainHeading` leaves them. */
+  headings?: [Role, RegExp][];
   /** Only these roles are read. */
   only?: Role[];
-  /** Which rows are readings, by the cell at a position. */
-  keep?: { position: number; value: RegExp };
+  /** Which rows are readings, by their cell in the `kind` column. */
+  keep?: RegExp;
   units?: Partial<Record<Measure, string>>;
   timesAreUtc?: boolean;
   zeroIsBlank?: boolean;
 }
+
+const libreView = { name: 'LibreView', keep: /^[012]([.,]0*)?$/ };
 
 export const sources: Source[] = [
   {
@@ -27,15 +31,24 @@ export const sources: Source[] = [
   },
   {
     name: 'Dexcom Clarity',
-    recognise: /eventtype,eventsubtype,/,
-    only: ['date', 'GLU'],
-    keep: { position: 2, value: /^egv$/i },
+    recognise: /(^|[,\n])eventsubtype[,\n]/,
+    headings: [['kind', /^eventtype$/]],
+    only: ['date', 'kind', 'GLU'],
+    keep: /^egv\.?$/i,
   },
   {
-    name: 'LibreView',
+    ...libreView,
+    recognise: /^(?=.*devicetimestamp).*historicglucose/m,
+    headings: [
+      ['kind', /^recordtype$/],
+      ['GLU', /^(historic|scan|strip)glucose/],
+    ],
+    only: ['date', 'time', 'kind', 'GLU'],
+  },
+  {
+    ...libreView,
     recognise: /(^|\n)([^,\n]+,){4}[^,\n]*(mgdl|mmoll),[^,\n]*(mgdl|mmoll),([^,\n]*,){8}[^,\n]*(mgdl|mmoll),/,
-    positions: { 2: 'date', 4: 'GLU', 5: 'GLU', 14: 'GLU' },
-    keep: { position: 3, value: /^[012]([.,]0+)?$/ },
+    positions: { 2: 'date', 3: 'kind', 4: 'GLU', 5: 'GLU', 14: 'GLU' },
   },
   {
     name: 'Google Fit',

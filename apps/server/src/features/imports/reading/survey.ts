@@ -14,7 +14,8 @@ export interface Amount {
 
 /** A number, with its unit if the cell has one: `70,4`, `70.4 kg`. */
 export function amountIn(measure: Measure, cell: string): Amount | undefined {
-  const [, digits = '', suffix = ''] = /^'?([\d.,+-]*)\s*(.*)$/s.exec(cell.normalize('NFKC').trim()) ?? [];
+  const [, digits = '', suffix = ''] =
+    /^'?([\d.,+-]*(?:e[+-]\d+)?)\s*(.*)$/is.exec(cell.normalize('NFKC').trim()) ?? [];
   const value = parseDecimal(digits);
   const unit = suffix ? unitNamed(measure, suffix) : undefined;
   return value === undefined || (suffix && !unit) ? undefined : { value, unit };

@@ -49,7 +49,7 @@ export function readTable(
       : `${cellOf(cells, 'year').replace(/\s*년$/, '')}-01-01`;
   const placeOf = (line: number): string => `${fileName && `${fileName}, `}row ${line}`;
   const isReading = (cells: string[]): boolean =>
-    source.keep?.value.test(cells[source.keep.position]?.normalize('NFKC').trim() ?? '') ?? true;
+    !positions.has('kind') || (source.keep?.test(cellOf(cells, 'kind').normalize('NFKC')) ?? true);
   const eachRow = (visit: RowVisitor): void =>
     table.forEachRow((cells, line) => line > headingLine && visit(cells, line));
 
