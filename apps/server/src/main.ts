@@ -18,7 +18,7 @@ const commands: Record<string, { usage: string; load(): Promise<Command> }> = {
     load: () => import('./commands/backup.ts'),
   },
   restore: {
-    usage: 'FILE | --after-pg-restore  Go back to a backup',
+    usage: 'FILE | --after-pg-restore [--register-lost]  Go back to a backup',
     load: () => import('./commands/restore.ts'),
   },
   check: {
@@ -35,7 +35,9 @@ const commands: Record<string, { usage: string; load(): Promise<Command> }> = {
 const [name = 'help', ...args] = process.argv.slice(2);
 const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
 
-if (command) {
+if (command && args.some((arg) => ['--help', '-h'].includes(arg))) {
+  console.log(`campus-health ${name}  ${command.usage}`);
+} else if (command) {
   try {
     await (await command.load()).run(args);
   } catch (error) {

@@ -12,7 +12,10 @@ import { theme, variables } from './theme';
 
 export function mount(page: ReactNode): void {
   document.documentElement.lang = language;
-  createRoot(document.getElementById('root') as HTMLElement).render(
+  createRoot(document.getElementById('root') as HTMLElement, {
+    // A page that cannot be fetched offline says so itself.
+    onCaughtError: (error) => navigator.onLine && console.error(error),
+  }).render(
     <MantineProvider theme={theme} defaultColorScheme="auto" cssVariablesResolver={variables}>
       <Notifications position="top-center" containerWidth={280} limit={2} autoClose={2500} />
       <QueryClientProvider client={queries}>{page}</QueryClientProvider>

@@ -11,6 +11,8 @@ body {
 .mantine-Button-root {
   height: auto;
   min-height: max(44px, var(--button-height));
+  padding: 4px 16px;
+  align-content: center;
 }
 .mantine-Button-root:is(:not([data-variant]), [data-variant='filled']):not(:disabled) {
   --button-color: var(--onAction) !important;
@@ -18,6 +20,11 @@ body {
 .mantine-Button-label {
   white-space: normal;
   line-height: 1.25;
+}
+.mantine-Input-wrapper {
+  --input-padding: 12px;
+  --input-left-section-width: 40px;
+  --input-right-section-width: 40px;
 }
 .mantine-Input-input:not(:disabled) {
   background-color: var(--card);
@@ -31,6 +38,7 @@ body {
 .mantine-Input-input {
   min-height: max(44px, var(--input-height));
   font-size: max(1rem, var(--input-fz));
+  text-overflow: ellipsis;
 }
 .mantine-InputWrapper-label:not([data-size='xl']) {
   font-size: 0.875rem;
@@ -55,6 +63,7 @@ summary {
 }
 .mantine-Fieldset-root {
   min-width: 0;
+  padding-inline: 12px;
   border-color: var(--line);
   background: none;
 }
@@ -69,24 +78,41 @@ summary {
 .mantine-NavLink-root[data-active] {
   font-weight: 600;
 }
+.mantine-Menu-dropdown {
+  max-width: calc(100vw - 16px);
+  border-color: var(--border);
+  background: var(--card);
+}
 .mantine-Menu-item {
   min-height: 44px;
+}
+.mantine-Menu-item:is(:hover, :focus),
+.mantine-NavLink-root:hover:not([data-active]) {
+  background: var(--sunken);
 }
 .skip-link:not(:focus) {
   position: absolute;
   clip-path: inset(50%);
 }
 
-/* A dialog's title and buttons stay in view, and a focused field stays clear of them. */
-.mantine-Modal-content {
-  scroll-padding-block: 96px 160px;
+/* Where there is room, a dialog's title and buttons stay in view, and a focused field stays clear of them. */
+.mantine-Modal-header {
+  position: static;
 }
-.mantine-Modal-body .form-foot {
-  position: sticky;
-  bottom: 0;
-  z-index: 2;
-  margin: 16px -16px -16px;
-  padding: 12px 16px;
-  border-top: 1px solid var(--line);
-  background: var(--card);
+@media (min-height: 32em) {
+  .mantine-Modal-header {
+    position: sticky;
+  }
+  .mantine-Modal-content {
+    scroll-padding-block: 96px 160px;
+  }
+  .mantine-Modal-body .form-foot {
+    position: sticky;
+    bottom: 0;
+    z-index: 2;
+    margin: 16px -16px -16px;
+    padding: 12px 16px;
+    border-top: 1px solid var(--line);
+    background: var(--card);
+  }
 }

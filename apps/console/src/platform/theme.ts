@@ -38,14 +38,22 @@ export const palettes = { light, dark };
 
 export const theme = createTheme({
   primaryColor: 'green',
-  defaultRadius: 12,
+  defaultRadius: 'md',
   respectReducedMotion: true,
   cursorType: 'pointer',
   fontFamily: 'system-ui, sans-serif',
-  headings: { fontWeight: '600', sizes: { h1: { fontSize: '1.75rem' }, h2: { fontSize: '1.25rem' } } },
+  // Large text needs the room, so gaps do not grow with it, and headings only as far as a word still fits.
+  spacing: { xs: '8px', sm: '12px', md: '16px', lg: '20px', xl: '32px' },
+  radius: { md: '12px', lg: '16px' },
+  fontSizes: { xl: 'min(1.25rem, 11vw)' },
+  headings: {
+    fontWeight: '600',
+    sizes: { h1: { fontSize: 'min(1.75rem, 13vw)' }, h2: { fontSize: 'min(1.25rem, 11vw)' } },
+  },
   components: {
     Checkbox: { defaultProps: { radius: 'sm', iconColor: 'var(--onAction)' } },
     Radio: { defaultProps: { iconColor: 'var(--onAction)' } },
+    Code: { defaultProps: { color: 'var(--sunken)' } },
     Input: { defaultProps: { size: 'md' } },
   },
 });

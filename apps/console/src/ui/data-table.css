@@ -30,6 +30,9 @@
 .data-table td[data-end] {
   white-space: nowrap;
 }
+.data-table [data-end] + :not([data-end]) {
+  padding-inline-start: 24px;
+}
 .badge {
   display: inline-block;
   padding: 2px 10px;
@@ -63,8 +66,11 @@
     justify-content: flex-end;
     column-gap: 12px;
     height: auto;
-    padding-inline: 0;
+    padding-inline: 0 !important;
     overflow-wrap: anywhere;
+  }
+  .data-table :is(td[data-end], .badge) {
+    white-space: normal;
   }
   .data-table td:first-child {
     justify-content: flex-start;

@@ -28,18 +28,23 @@ export function Editor<Values extends Record<string, unknown>, Saved>({
       opened
       radius="lg"
       size={props.preview ? 1100 : 'lg'}
-      xOffset={8}
+      xOffset="2vw"
       returnFocus={false}
       onClose={close}
     >
       <Modal.Overlay />
       <Modal.Content>
         <Modal.Header role="none">
-          <Modal.Title fz="xl" fw={600}>
+          <Modal.Title fz="xl" fw={600} lh={1.2}>
             {title}
           </Modal.Title>
           {/* Cancel and Escape close it too, so the keyboard starts in the first field. */}
-          <Modal.CloseButton size={44} iconSize={22} tabIndex={-1} aria-label={t('Close', '닫기')} />
+          <Modal.CloseButton
+            style={{ '--cb-size': '44px' }}
+            iconSize="50%"
+            tabIndex={-1}
+            aria-label={t('Close', '닫기')}
+          />
         </Modal.Header>
         <Modal.Body>
           <Form form={form} {...props} onSaved={onClose} onCancel={close} />

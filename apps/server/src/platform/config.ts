@@ -16,6 +16,20 @@ const secret = z
   .string('must be set to a random value, as from `openssl rand -base64 32`')
   .min(32, 'must have at least 32 characters');
 
+const amount = (most = Infinity) => {
+  const error = most < Infinity ? `must be a number above 0, at most ${most}` : 'must be a number above 0';
+  return z.coerce.number(error).positive(error).max(most, error);
+};
+
+/** A bare / ? or # ends a password early, and its first part is then taken for the host. */
+const withLogin = (protocol: RegExp, start: string) => {
+  const error = `must be a URL that starts with ${start}, with any @ / ? # % in its password percent-encoded`;
+  return z.url({ protocol, error, abort: true }).refine((text) => {
+    const { pathname, searchParams, hash } = new URL(text);
+    return ![pathname, hash, ...searchParams.keys()].join().includes('@');
+  }, error);
+};
+
 export const isLoopback = (url: URL): boolean => ['127.0.0.1', 'localhost', '[::1]'].includes(url.hostname);
 
 const settingsSchema = z.object({
@@ -25,11 +39,12 @@ const settingsSchema = z.object({
     .string()
     .default('.data/campus')
     .transform((path) => resolve(path)),
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must start with postgres://' }).optional(),
+  DATABASE_URL: withLogin(/^postgres(ql)?$/, 'postgres://').optional(),
   PUBLIC_URL: z
     .url({
       protocol: /^https?$/,
       error: 'must be the address that members open, such as https://health.example.edu',
+      abort: true,
     })
     .refine((url) => URL.parse(url)?.pathname === '/', 'must have no path')
     .transform((url) => new URL(url).origin),
@@ -44,8 +59,11 @@ const settingsSchema = z.object({
   CAMPUS_TIME_ZONE: z
     .string('must name a time zone, such as Asia/Seoul')
     .refine(isTimeZone, 'is not a known time zone, such as Asia/Seoul'),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
-  MAIL_FROM: z.string().optional(),
+  SMTP_URL: withLogin(/^smtps?$/, 'smtp:// or smtps://').optional(),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'must hold an address, such as Campus Health <health@example.edu>')
+    .optional(),
   TLS_CERT: file.optional(),
   TLS_KEY: file.optional(),
   TRUSTED_PROXIES: list
@@ -63,17 +81,19 @@ const settingsSchema = z.object({
   SMART_FHIR_URL: service.optional(),
   SMART_CLIENT_ID: z.string().optional(),
   SMART_CLIENT_SECRET: z.string().optional(),
-  PROVIDER_TIMEOUT_SECONDS: z.coerce.number().positive().max(35).default(30),
+  PROVIDER_TIMEOUT_SECONDS: amount(35).default(30),
   AI_URL: service.optional(),
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
-  AI_TIMEOUT_SECONDS: z.coerce.number().positive().max(15).default(15),
+  AI_TIMEOUT_SECONDS: amount(15).default(15),
   IOS_APP_ID: z.string().optional(),
   ANDROID_APP_ID: z.string().optional(),
   ANDROID_CERT_SHA256: list.optional(),
-  MEMBER_REQUESTS_PER_SECOND: z.coerce.number().positive().default(20),
-  MEMBER_STORAGE_MB: z.coerce.number().positive().default(1024),
-  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  MEMBER_REQUESTS_PER_SECOND: amount().default(20),
+  MEMBER_STORAGE_MB: amount().default(1024),
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
+    .default('info'),
 });
 
 export type Environment = Record<string, string | undefined>;

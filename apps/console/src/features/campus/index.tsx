@@ -77,13 +77,14 @@ const SettingsEditor = ({
 );
 
 export default function CampusPage(): ReactElement {
+  const query = useRoute(getCampusSettings);
   const [editing, setEditing] = useState(false);
   return (
     <Page
       title={t('Campus settings', '캠퍼스 설정')}
-      actions={<Button onClick={() => setEditing(true)}>{t('Edit', '수정')}</Button>}
+      actions={query.data && <Button onClick={() => setEditing(true)}>{t('Edit', '수정')}</Button>}
     >
-      <Loaded query={useRoute(getCampusSettings)}>
+      <Loaded query={query}>
         {(settings) => (
           <>
             <Panel title={settings.name}>
@@ -105,7 +106,7 @@ export default function CampusPage(): ReactElement {
             <DataTable
               title={t('Contacts', '연락처')}
               rows={settings.contacts}
-              empty={t('None yet.', '아직 없어요.')}
+              empty={t('None yet. Add them with Edit.', '아직 없어요. 수정을 눌러 추가해 보세요.')}
               columns={{
                 [t('Kind', '종류')]: (row) => kinds[row.kind],
                 [t('Name', '이름')]: (row) => row.name,

@@ -3,7 +3,7 @@ import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { newId, useRoute } from '@/platform/api';
 import { said, t } from '@/platform/i18n';
-import { DataTable, Loaded, noText, Page, RowButton, statusCell } from '@/ui';
+import { badgeCell, DataTable, Loaded, noText, Page, RowButton, statusCell } from '@/ui';
 import { CouponEditor, StockEditor, StoreEditor } from './editors';
 import { HeldCoupons } from './held-coupons';
 
@@ -65,7 +65,11 @@ export default function CouponsPage(): ReactElement {
                 [t('Points', '포인트')]: (row) => row.cost,
                 [t('Paid to the store', '정산 단가')]: (row) => row.cashCents / 100,
                 [t('Stock', '재고')]: (row) => row.stock,
-                [t('Status', '상태')]: (row) => statusCell(row.status),
+                [t('Status', '상태')]: (row) =>
+                  row.status === 'published' &&
+                  data.stores.some(({ id, status }) => id === row.storeId && status !== 'published')
+                    ? badgeCell(t('Hidden with its store', '매장과 함께 숨김'))
+                    : statusCell(row.status),
               }}
               actions={(coupon) => (
                 <>

@@ -9,7 +9,10 @@ import { type Catalogue } from './editors';
 
 export function HeldCoupons({ held }: Pick<Catalogue, 'held'>): ReactElement {
   const [settling, setSettling] = useState<{ ids: string[]; wereUsed: boolean }>();
-  const [used, release] = [t('It was used', '사용됨'), t('Release all of these', '모두 사용 가능으로 풀기')];
+  const [used, release] = [
+    t('It was used', '사용됨으로 표시'),
+    t('Release all of these', '모두 사용 가능으로 풀기'),
+  ];
   return (
     <>
       <Alert color="yellow">
@@ -21,7 +24,6 @@ export function HeldCoupons({ held }: Pick<Catalogue, 'held'>): ReactElement {
       <DataTable
         title={t('On hold', '확인 중')}
         rows={held}
-
         columns={{
           [t('Code', '코드')]: ({ code }) => spacedCode(code),
           [t('Store', '매장')]: (row) => row.storeName,
@@ -33,7 +35,11 @@ export function HeldCoupons({ held }: Pick<Catalogue, 'held'>): ReactElement {
         )}
       />
 
-      <Button mr="auto" onClick={() => setSettling({ ids: held.map(({ id }) => id), wereUsed: false })}>
+      <Button
+        mr="auto"
+        variant="default"
+        onClick={() => setSettling({ ids: held.map(({ id }) => id), wereUsed: false })}
+      >
         {release}
       </Button>
       {settling && (

@@ -3,7 +3,7 @@ import { listCatalogue } from '@campus/contract/coupons';
 import { listLessons } from '@campus/contract/lessons';
 import { listMissions } from '@campus/contract/missions';
 import { listStaff } from '@campus/contract/staff';
-import { NavLink, Stack, Text } from '@mantine/core';
+import { NavLink, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { Circle, CircleCheck } from 'lucide';
 import type { ReactElement } from 'react';
@@ -45,7 +45,7 @@ export function FirstSteps({ isAdmin }: { isAdmin: boolean }): ReactElement | nu
     return null;
   return (
     <Panel title={t('Before the term starts', '학기 시작 전에')}>
-      <Stack gap={0}>
+      <Stack gap={0} mx="-sm">
         {steps.map(([path, label, isDone]) => (
           <NavLink
             key={path}
@@ -55,7 +55,7 @@ export function FirstSteps({ isAdmin }: { isAdmin: boolean }): ReactElement | nu
             c={isDone ? 'dimmed' : 'var(--action)'}
             fw={isDone ? 400 : 600}
             leftSection={<Icon of={isDone ? CircleCheck : Circle} />}
-            rightSection={isDone && <Text size="sm">{t('Finished', '완료')}</Text>}
+            description={isDone && t('Finished', '완료')}
           />
         ))}
       </Stack>

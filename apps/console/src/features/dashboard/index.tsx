@@ -22,6 +22,20 @@ const plots = {
   spent: t('Points spent, less refunds', '사용한 포인트(환불 제외)'),
 };
 
+/** A missing bar would otherwise read as zero. */
+function HiddenDays({ figures }: { figures: (number | null)[] }): ReactElement | null {
+  const hidden = figures.filter((figure) => figure === null).length;
+  if (hidden === 0 || !figures.some(Boolean)) return null;
+  return (
+    <Text c="dimmed" size="sm">
+      {t(
+        `Hidden on ${hidden} of ${figures.length} days.`,
+        `${figures.length}일 중 ${hidden}일은 비공개예요.`,
+      )}
+    </Text>
+  );
+}
+
 const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): ReactElement => (
   <>
     <SimpleGrid cols={{ base: 1, xs: 3 }}>
@@ -34,7 +48,7 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
           <Text c="dimmed" size="sm">
             {label}
           </Text>
-          <Text fz={28} fw={600}>
+          <Text fz="h1" fw={600}>
             {shown(figure)}
           </Text>
         </Paper>
@@ -66,6 +80,7 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
               )}
             </Text>
           )}
+          <HiddenDays figures={days.map((day) => day[name as keyof typeof plots])} />
         </Panel>
       ))}
     </SimpleGrid>

@@ -120,9 +120,8 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
                 <DataTable
                   title={t(`Refused rows: ${formatNumber(refused)}`, `제외된 행: ${formatNumber(refused)}`)}
                   rows={errors}
-
                   columns={{
-                    [t('Row', '행')]: (row) => String(row.row),
+                    [t('Row', '행')]: (row) => t(`Row ${row.row}`, `${row.row}행`),
                     [fieldNames.name]: (row) => row.name,
                     [t('Why', '이유')]: (row) =>
                       [problemNames[row.problem], row.heading].filter(Boolean).join(': '),

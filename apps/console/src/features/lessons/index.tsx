@@ -17,6 +17,7 @@ const blank: AuthoredLesson = {
 };
 
 export default function LessonsPage(): ReactElement {
+  const query = useRoute(listLessons);
   const [editing, setEditing] = useState<ManagedLesson>();
   const publishing = useChange(
     ({ id, lesson }: ManagedLesson) =>
@@ -28,12 +29,15 @@ export default function LessonsPage(): ReactElement {
     <Page
       title={t('Lessons', '학습')}
       actions={
-        <Button onClick={() => setEditing({ id: newId(), lesson: blank, status: 'draft' })}>
+        <Button
+          variant={query.data?.starterLeft ? 'default' : 'filled'}
+          onClick={() => setEditing({ id: newId(), lesson: blank, status: 'draft' })}
+        >
           {t('New lesson', '새 학습')}
         </Button>
       }
     >
-      <Loaded query={useRoute(listLessons)}>
+      <Loaded query={query}>
         {({ lessons, starterLeft }) => (
           <>
             {starterLeft > 0 && (
@@ -61,7 +65,10 @@ export default function LessonsPage(): ReactElement {
             )}
             <DataTable
               rows={lessons}
-              empty={t('No lessons yet.', '아직 학습이 없어요.')}
+              empty={t(
+                'No lessons yet. Add the starter library, or write your own.',
+                '아직 학습이 없어요. 기본 학습을 추가하거나 직접 써 보세요.',
+              )}
               columns={{
                 [t('Title', '제목')]: ({ lesson }) => said(lesson.title),
                 [t('Groups', '관심 분야')]: ({ lesson }) =>

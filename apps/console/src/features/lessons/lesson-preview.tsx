@@ -30,10 +30,12 @@ export function LessonPreview({
         srcDoc={html}
         style={{ height: '52dvh', border: 0, borderRadius: 16 }}
       />
-      <Text fw={600}>{inLanguage(activity.question, shownIn)}</Text>
+      <Text fw={600} px="md">
+        {inLanguage(activity.question, shownIn)}
+      </Text>
       {activity.type === 'quiz' &&
         activity.options.map((option, index) => (
-          <Text key={index}>{`○ ${inLanguage(option, shownIn)}`}</Text>
+          <Text key={index} px="md">{`○ ${inLanguage(option, shownIn)}`}</Text>
         ))}
     </Stack>
   );

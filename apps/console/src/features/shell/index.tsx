@@ -1,5 +1,6 @@
 import { getStaffSelf } from '@campus/contract/staff';
-import { Anchor, AppShell, Burger, Group, NavLink, Stack, Text } from '@mantine/core';
+import { Anchor, AppShell, Button, Group, NavLink, Stack, Text } from '@mantine/core';
+import { Menu, X } from 'lucide';
 import { useRef, useState, type ReactElement } from 'react';
 import { BrowserRouter, Link, Navigate, Route, Routes, useLocation } from 'react-router';
 import { SecondFactor, SignedIn, SignOutButton } from '@/features/staff';
@@ -21,27 +22,27 @@ function Shell({ email, isAdmin }: { email: string; isAdmin: boolean }): ReactEl
   return (
     <AppShell
       padding={{ base: 'md', sm: 'lg' }}
+      transitionDuration={0}
       header={{ height: 56 }}
       navbar={{ width: 232, breakpoint: 'sm', collapsed: { mobile: !isOpen } }}
     >
       <AppShell.Header>
-        <Group h="100%" px="md" wrap="nowrap">
+        <Group h="100%" px="md" gap="xs" wrap="nowrap">
           <Anchor component="button" className="skip-link" onClick={enterPage}>
             {t('Skip to the page', '본문으로 건너뛰기')}
           </Anchor>
-          <Burger
+          <Button
             hiddenFrom="sm"
-            size="sm"
-            w={44}
-            h={44}
-            p={13}
-            ml={-12}
+            variant="subtle"
+            px="sm"
+            ml="-sm"
             aria-label={t('Menu', '메뉴')}
             aria-expanded={isOpen}
-            opened={isOpen}
             onClick={() => setIsOpen(!isOpen)}
-          />
-          <Text fw={600} fz="lg" c="var(--action)" mr="auto">
+          >
+            <Icon of={isOpen ? X : Menu} size={20} />
+          </Button>
+          <Text fw={600} fz="min(1.125rem, 8vw)" c="var(--action)" mr="auto">
             Campus Health
           </Text>
           <Text c="dimmed" size="sm" visibleFrom="sm">

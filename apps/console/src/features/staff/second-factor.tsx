@@ -16,7 +16,7 @@ interface Props {
 }
 
 const RecoveryCodes = ({ codes, onSaved }: { codes: string; onSaved: () => void }): ReactElement => (
-  <Gate title={t('Recovery codes', '복구 코드')} onSubmit={onSaved}>
+  <Gate title={t('Recovery codes', '복구 코드')} isShownOnce onSubmit={onSaved}>
     <Text>
       {t(
         'Keep these somewhere safe. Each works once in place of your authenticator, and they are not shown again.',

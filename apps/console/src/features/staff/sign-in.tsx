@@ -1,6 +1,6 @@
 import { errorCode, type Route, type RouteReply } from '@campus/contract';
 import { requestStaffMail, signInStaff, signOutStaff } from '@campus/contract/staff';
-import { Button, Container, Stack, Text, TextInput } from '@mantine/core';
+import { Button, Container, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { Activity, useState, type ReactElement, type ReactNode } from 'react';
 import { api, showFailure, useChange } from '@/platform/api';
@@ -12,17 +12,23 @@ type StaffPage = 'console' | 'store';
 export const Gate = ({
   title,
   onSubmit,
+  isShownOnce,
   children,
 }: {
   title: string;
   onSubmit: () => void;
+  /** Switching the language reloads the page, which would lose it. */
+  isShownOnce?: boolean;
   children: ReactNode;
 }): ReactElement => (
   <Container component="main" size={460} py="xl">
-    <Text fw={600} c="var(--action)" mb="xs">
-      Campus Health
-    </Text>
-    <Page title={title} actions={<LanguageSwitch />}>
+    <Group justify="space-between" gap={0} mih={44}>
+      <Text fw={600} c="var(--action)">
+        Campus Health
+      </Text>
+      {!isShownOnce && <LanguageSwitch />}
+    </Group>
+    <Page title={title}>
       <Panel>
         <form
           onSubmit={(event) => {

@@ -76,18 +76,18 @@ export function Answer({
       <Stack mih="100dvh" w="100%" maw={460} p="md">
         <Stack my="auto" align="center" role="status">
           <Icon of={icon} size={96} />
-          <Title ref={heading} tabIndex={-1} fz={40} lh={1.15}>
+          <Title ref={heading} tabIndex={-1} fz="min(2.5rem, 14vw)" lh={1.15}>
             {title}
           </Title>
           {item && (
-            <Text fz={28} fw={600} lh={1.2}>
+            <Text fz="h1" fw={600} lh={1.2}>
               {said(item)}
             </Text>
           )}
-          <Text fz={20}>{advice ?? (usedAt && verdict === 'used' ? formatMoment(usedAt) : storeName)}</Text>
+          <Text fz="xl">{advice ?? (usedAt && verdict === 'used' ? formatMoment(usedAt) : storeName)}</Text>
         </Stack>
         {confirming.error && (
-          <Text role="alert" fz={20} fw={600} c={risk}>
+          <Text role="alert" fz="xl" fw={600} c={risk}>
             {t(
               'No answer came. Confirm again: it cannot count twice.',
               '응답을 받지 못했어요. 다시 눌러도 두 번 처리되지 않아요.',

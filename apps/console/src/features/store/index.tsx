@@ -1,5 +1,5 @@
 import { checkCode, getStoreDay } from '@campus/contract/coupons';
-import { Button, Container, Group, Stack, TextInput } from '@mantine/core';
+import { Alert, Button, Container, Group, Stack, TextInput } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { ScanQrCode } from 'lucide';
 import { useState, type ReactElement } from 'react';
@@ -12,7 +12,8 @@ import { Scanner } from './scanner';
 
 function Counter({ name, usedToday }: { name: string; usedToday: number }): ReactElement {
   const [typed, setTyped] = useState('');
-  const [scanning, setScanning] = useState(false);
+  const [camera, setCamera] = useState<'off' | 'on' | 'failed'>('off');
+  const scanning = camera === 'on';
   const looking = useMutation({ mutationFn: (code: string) => api(checkCode, { body: { code } }) });
   const next = (wasKnown: boolean): void => {
     if (wasKnown) setTyped('');
@@ -23,7 +24,7 @@ function Counter({ name, usedToday }: { name: string; usedToday: number }): Reac
     <Container component="main" size={460}>
       <Stack mih="100dvh" py="md">
         <Page title={name} about={t(`Used today: ${usedToday}`, `오늘 사용: ${usedToday}장`)}>
-          <Group gap={0} ml={-18} mt="-xs">
+          <Group gap={0} ml="-md" mt="-xs">
             <LanguageSwitch />
             <SignOutButton page="store" />
           </Group>
@@ -37,14 +38,26 @@ function Counter({ name, usedToday }: { name: string; usedToday: number }): Reac
             looking.mutate(typed);
           }}
         >
-          {scanning && <Scanner onCode={(code) => looking.isPending || looking.mutate(code)} />}
+          {scanning && (
+            <Scanner
+              onCode={(code) => looking.isPending || looking.mutate(code)}
+              onFailed={() => setCamera('failed')}
+            />
+          )}
+          {camera === 'failed' && (
+            <Alert color="yellow">
+              {t(
+                'The camera is not available. Type the code instead.',
+                '카메라를 쓸 수 없어요. 코드를 직접 입력해 주세요.',
+              )}
+            </Alert>
+          )}
           <Failure error={looking.error} />
           <Button
             size="xl"
-            px="md"
             variant="default"
             leftSection={<Icon of={ScanQrCode} size={24} />}
-            onClick={() => setScanning(!scanning)}
+            onClick={() => setCamera(scanning ? 'off' : 'on')}
           >
             {scanning ? t('Stop the camera', '카메라 끄기') : t('Scan', '스캔')}
           </Button>

@@ -1,10 +1,14 @@
-import { Alert } from '@mantine/core';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
-import { t } from '@/platform/i18n';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 
-export function Scanner({ onCode }: { onCode: (code: string) => void }): ReactElement {
+export function Scanner({
+  onCode,
+  onFailed,
+}: {
+  onCode: (code: string) => void;
+  onFailed: () => void;
+}): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
-  const [hasFailed, setHasFailed] = useState(false);
+  const failed = useEffectEvent(onFailed);
   const found = useEffectEvent(onCode);
   useEffect(() => {
     const element = video.current as HTMLVideoElement;
@@ -12,17 +16,14 @@ export function Scanner({ onCode }: { onCode: (code: string) => void }): ReactEl
       ({ default: QrScanner }) =>
         new QrScanner(element, ({ data }) => found(data), { preferredCamera: 'environment' }),
     );
-    scanner.then((ready) => ready.start()).catch(() => setHasFailed(true));
-    return () => void scanner.then((ready) => ready.destroy());
+    scanner.then((ready) => ready.start()).catch(() => failed());
+    return () =>
+      void scanner.then(
+        (ready) => ready.destroy(),
+        () => undefined,
+      );
   }, []);
-  return hasFailed ? (
-    <Alert color="yellow">
-      {t(
-        'The camera is not available. Type the code instead.',
-        '카메라를 쓸 수 없어요. 코드를 직접 입력해 주세요.',
-      )}
-    </Alert>
-  ) : (
+  return (
     <video
       ref={video}
       muted

@@ -1,10 +1,10 @@
 import { DAY, MINUTE, SECOND } from '@campus/domain/time';
-import { createTransport, type Transporter } from 'nodemailer';
-import { isLoopback } from '../config.ts';
+import type { Transporter } from 'nodemailer';
 import type { Context } from '../context.ts';
 import type { Sql } from '../database/index.ts';
 import { newId, seal, unseal } from '../secrets.ts';
 import type { Mail, Mailer } from './index.ts';
+import { openSmtp } from './smtp.ts';
 
 const AT_ONCE = 20;
 /** While one server is sending a mail, no other takes it. */
@@ -88,16 +88,15 @@ export class MailQueue implements Mailer {
     attempts: number;
   }): Promise<void> {
     const { db, config, wallClock, log } = this.parts;
-    const isSettled = await this.connection()
-      .sendMail(JSON.parse(unseal(config, sealed)) as Mail)
-      .then(
-        () => true,
-        (err: { responseCode?: number; command?: string }) => {
-          log.warn({ err, attempts }, 'a mail was not accepted');
-          // Only a refused recipient is final: a wrong password of ours can be mended while the mail waits.
-          return err.command === 'RCPT TO' && (err.responseCode ?? 0) >= 500;
-        },
-      );
+    this.transport ??= openSmtp(config);
+    const isSettled = await this.transport.sendMail(JSON.parse(unseal(config, sealed)) as Mail).then(
+      () => true,
+      (err: { responseCode?: number; command?: string }) => {
+        log.warn({ err, attempts }, 'a mail was not accepted');
+        // Only a refused recipient is final: a wrong password of ours can be mended while the mail waits.
+        return err.command === 'RCPT TO' && (err.responseCode ?? 0) >= 500;
+      },
+    );
     const next_at = wallClock.now() + Math.min(15 * MINUTE, 5 * SECOND * 2 ** attempts);
     await db.write(async (tx) => {
       if (isSettled) await tx.deleteFrom('mail_queue').where('id', '=', id).execute();
@@ -108,23 +107,6 @@ export class MailQueue implements Mailer {
           .where('id', '=', id)
           .execute();
     });
-  }
-
-  /** Mail carries sign-in codes, so it leaves this machine only over TLS. */
-  private connection(): Transporter {
-    const { SMTP_URL = '', MAIL_FROM, PUBLIC_URL } = this.parts.config;
-    const url = new URL(SMTP_URL);
-    const options = {
-      pool: true,
-      requireTLS: !isLoopback(url),
-      connectionTimeout: 20 * SECOND,
-      socketTimeout: 30 * SECOND,
-    };
-    for (const [name, value] of Object.entries(options))
-      if (!url.searchParams.has(name)) url.searchParams.set(name, String(value));
-    return (this.transport ??= createTransport(url.href, {
-      from: MAIL_FROM ?? `no-reply@${new URL(PUBLIC_URL).hostname}`,
-    }));
   }
 }
 
