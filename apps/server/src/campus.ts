@@ -13,7 +13,7 @@ import { scheduleJobs } from './platform/jobs.ts';
 import { createLog } from './platform/log.ts';
 import { MailQueue } from './platform/mail/queue.ts';
 
-export const systemClock: Clock = { now: () => Date.now() };
+const systemClock: Clock = { now: () => Date.now() };
 
 export type CampusParts = Pick<Context, 'config'> &
   Partial<Pick<Context, 'mailer' | 'clock' | 'wallClock' | 'log'>>;

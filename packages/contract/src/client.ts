@@ -1,10 +1,10 @@
-import { ApiError, errorReplySchema, UNREACHABLE } from './errors.ts';
+import { ApiError, errorReplySchema, unreachable } from './errors.ts';
 import type { Route, RouteInput, RouteReply } from './route.ts';
 
 /** Pages of other origins cannot send this header, which is what protects cookie sign-ins from forged requests. */
 export const CLIENT_HEADER = 'x-campus-client';
 
-export interface TransportRequest {
+interface TransportRequest {
   method: Route['method'];
   /** Path and query, without the origin. */
   url: string;
@@ -32,8 +32,6 @@ export function routeUrl(
   );
   return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
 }
-
-const unreachable = (): ApiError => new ApiError(0, UNREACHABLE, 'The server could not be reached.');
 
 /** Gives the route's reply, or throws the server's refusal. Anything else did not come from our server. */
 export function readReply<R extends Route>(route: R, status: number, text: string): RouteReply<R> {

@@ -28,3 +28,5 @@ export class ApiError extends Error {
 
 export const errorCode = (error: unknown): string | undefined =>
   error instanceof ApiError ? error.code : undefined;
+
+export const unreachable = (): ApiError => new ApiError(0, UNREACHABLE, 'The server could not be reached.');

@@ -1,40 +1,5 @@
+import { palettes, type Colors } from '@campus/domain/look';
 import { createTheme, type CSSVariablesResolver } from '@mantine/core';
-
-const light = {
-  ground: '#F7F5F0',
-  card: '#FFFFFF',
-  sunken: '#EEEBE3',
-  line: '#E3DFD5',
-  border: '#83897F',
-  text: '#1B211D',
-  muted: '#59615B',
-  action: '#14573D',
-  onAction: '#FFFFFF',
-  tint: '#E2EFE7',
-  caution: '#845200',
-  cautionTint: '#FBEFD5',
-  risk: '#B0261E',
-  riskTint: '#FBE6E3',
-};
-const dark: typeof light = {
-  ground: '#121513',
-  card: '#1D221F',
-  sunken: '#282E2A',
-  line: '#333A36',
-  border: '#7C867F',
-  text: '#EEF1EC',
-  muted: '#A7B0A9',
-  action: '#7BD0A4',
-  onAction: '#0B2519',
-  tint: '#1C382A',
-  caution: '#F0BE62',
-  cautionTint: '#3A2E14',
-  risk: '#FF9C92',
-  riskTint: '#41201D',
-};
-
-/** The app's colours. Each is also a CSS variable of its name. */
-export const palettes = { light, dark };
 
 export const theme = createTheme({
   primaryColor: 'green',
@@ -58,7 +23,8 @@ export const theme = createTheme({
   },
 });
 
-const variablesOf = (palette: typeof light): Record<string, string> => ({
+/** Each colour is also a CSS variable of its name. */
+const variablesOf = (palette: Colors): Record<string, string> => ({
   ...Object.fromEntries(Object.entries(palette).map(([name, color]) => [`--${name}`, color])),
   '--mantine-color-body': palette.card,
   '--mantine-color-text': palette.text,
@@ -73,8 +39,8 @@ const variablesOf = (palette: typeof light): Record<string, string> => ({
   '--mantine-color-disabled': palette.sunken,
   '--mantine-color-green-filled': palette.action,
   '--mantine-color-green-filled-hover': `color-mix(in srgb, ${palette.action} 88%, ${palette.card})`,
-  '--mantine-color-green-light': palette.tint,
-  '--mantine-color-green-light-hover': palette.tint,
+  '--mantine-color-green-light': palette.actionTint,
+  '--mantine-color-green-light-hover': palette.actionTint,
   '--mantine-color-green-light-color': palette.action,
   '--mantine-color-yellow-light': palette.cautionTint,
   '--mantine-color-red-light': palette.riskTint,
@@ -82,6 +48,6 @@ const variablesOf = (palette: typeof light): Record<string, string> => ({
 
 export const variables: CSSVariablesResolver = () => ({
   variables: {},
-  light: variablesOf(light),
-  dark: variablesOf(dark),
+  light: variablesOf(palettes.light),
+  dark: variablesOf(palettes.dark),
 });

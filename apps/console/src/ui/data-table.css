@@ -42,7 +42,7 @@
   white-space: nowrap;
 }
 .badge[data-tone='good'] {
-  background: var(--tint);
+  background: var(--actionTint);
   color: var(--action);
 }
 .badge[data-tone='bad'] {

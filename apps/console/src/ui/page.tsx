@@ -2,7 +2,8 @@ import { Alert, Button, Group, Paper, Skeleton, Stack, Text, Title } from '@mant
 import { useNetwork } from '@mantine/hooks';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { errorText, isRefusal } from '@/platform/api';
+import { isRefusal } from '@/platform/api';
+import { errorText } from '@/platform/error-text';
 import { switchLanguage, t } from '@/platform/i18n';
 
 export function Page({

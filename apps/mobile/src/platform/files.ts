@@ -1,18 +1,16 @@
-import { ApiError, UNREACHABLE, type Route } from '@campus/contract';
+import type { Route } from '@campus/contract';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { Server } from './network';
-
-export type Target = ReturnType<Server['request']>;
+import { uploadOf, type Upload } from './network/upload';
 
 export interface PickedFile {
   name: string;
   size: number;
-  /** Streams the file. Gives the server's answer, whatever its status. */
-  send: (target: Target, onProgress: (share: number) => void) => Promise<{ status: number; body: string }>;
+  send: Upload;
   discard: () => void;
 }
 
@@ -23,18 +21,7 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   return {
     name: asset.name,
     size: file.size,
-    send: ({ url, headers }, onProgress) =>
-      file
-        .upload(url, {
-          headers,
-          httpMethod: 'POST',
-          // iOS's default never fails for want of a network: it waits for one, and the screen with it.
-          sessionType: 'foreground',
-          onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
-        })
-        .catch(() => {
-          throw new ApiError(0, UNREACHABLE, 'The upload did not arrive.');
-        }),
+    send: uploadOf({ uri: asset.uri }),
     discard: () => file.exists && file.delete(),
   };
 }

@@ -1,20 +1,7 @@
-import { ApiError, UNREACHABLE, type Route } from '@campus/contract';
+import type { Route } from '@campus/contract';
 import type { PickedFile } from './files';
 import type { Server } from './network';
-
-/** `fetch` reports no upload progress. */
-const sender =
-  (file: File): PickedFile['send'] =>
-  ({ url, headers }, onProgress) =>
-    new Promise((resolve, reject) => {
-      const request = new XMLHttpRequest();
-      request.open('POST', url);
-      for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-      request.upload.onprogress = ({ loaded, total }) => onProgress(loaded / total);
-      request.onload = () => resolve({ status: request.status, body: request.responseText });
-      request.onerror = () => reject(new ApiError(0, UNREACHABLE, 'The upload did not arrive.'));
-      request.send(file);
-    });
+import { uploadOf } from './network/upload';
 
 export function pickFile(): Promise<PickedFile | undefined> {
   const input = Object.assign(document.createElement('input'), { type: 'file' });
@@ -22,7 +9,7 @@ export function pickFile(): Promise<PickedFile | undefined> {
     input.oncancel = () => resolve(undefined);
     input.onchange = () => {
       const file = input.files?.[0];
-      resolve(file && { name: file.name, size: file.size, send: sender(file), discard: () => undefined });
+      resolve(file && { name: file.name, size: file.size, send: uploadOf(file), discard: () => undefined });
     };
     input.click();
   });

@@ -37,6 +37,12 @@ const SKIPPED_BY_TAB: object = { tabIndex: -1 };
 
 export const goBack = (parent: Href): void => (router.canGoBack() ? router.back() : router.replace(parent));
 
+/** Leaves the screens that are open, so that Back does not lead through them. */
+export function startAt(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate(href);
+}
+
 export interface ScreenProps {
   title: string;
   /** Where Back leads when the screen was opened by its address. */

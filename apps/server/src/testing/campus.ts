@@ -30,7 +30,7 @@ export class TestClock implements Clock {
   }
 }
 
-export interface TestMember {
+interface TestMember {
   id: string;
   email: string;
   token: string;

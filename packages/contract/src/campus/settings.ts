@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { defineCollection } from '../collection.ts';
 import { defineRoute } from '../route.ts';
 
-export const contactSchema = z.object({
+const contactSchema = z.object({
   kind: z.enum(['emergency', 'clinic', 'support']),
   name: z.string().trim().min(1).max(120),
   phone: z
@@ -19,7 +19,7 @@ export const contactSchema = z.object({
 });
 export type Contact = z.infer<typeof contactSchema>;
 
-export const campusSettingsSchema = z.object({
+const campusSettingsSchema = z.object({
   name: z.string().trim().min(1).max(120),
   timeZone: z.string(),
   contacts: z.array(contactSchema).max(20),

@@ -20,10 +20,10 @@ export const coupons = defineCollection({
 });
 
 /** `held`: it was open in a restored backup, and waits for the operator. */
-export const redemptionStatusSchema = z.enum(['issued', 'used', 'expired', 'held']);
+const redemptionStatusSchema = z.enum(['issued', 'used', 'expired', 'held']);
 export type RedemptionStatus = z.infer<typeof redemptionStatusSchema>;
 
-export const redemptionSchema = z.object({
+const redemptionSchema = z.object({
   storeName: z.string(),
   item: itemSchema,
   cost: z.int(),

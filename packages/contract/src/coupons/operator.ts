@@ -4,8 +4,8 @@ import { publishStatusSchema as status } from '../publishing/index.ts';
 import { defineRoute, emptyReply, idParams, idSchema } from '../route.ts';
 import { itemSchema } from './member.ts';
 
-export const storeSchema = z.object({ name: z.string().trim().min(1).max(120), status });
-export const offerSchema = z.object({
+const storeSchema = z.object({ name: z.string().trim().min(1).max(120), status });
+const offerSchema = z.object({
   storeId: idSchema,
   item: itemSchema,
   cost: z.int().min(1).max(1_000_000),

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { defineRoute, idSchema } from '../route.ts';
 import { itemSchema } from './member.ts';
 
-export const verdictSchema = z.object({
+const verdictSchema = z.object({
   verdict: z.enum(['valid', 'confirmed', 'used', 'expired', 'held', 'otherStore', 'unknown']),
   item: itemSchema.optional(),
   storeName: z.string().optional(),

@@ -42,7 +42,7 @@ export const menuFields = [
 ] as const;
 export type MenuField = (typeof menuFields)[number];
 
-export const menuChoicesSchema = z.object({
+const menuChoicesSchema = z.object({
   /** The column for each of `menuFields`, in order, joined by commas; -1 for none. Matched by heading if absent. */
   columns: z
     .string()
@@ -53,7 +53,7 @@ export const menuChoicesSchema = z.object({
 });
 export type MenuChoices = z.infer<typeof menuChoicesSchema>;
 
-export const menuProblemSchema = z.enum([
+const menuProblemSchema = z.enum([
   'no_name',
   'no_portion',
   'missing',
@@ -65,7 +65,7 @@ export const menuProblemSchema = z.enum([
 ]);
 export type MenuProblem = z.infer<typeof menuProblemSchema>;
 
-export const menuPreviewSchema = z.object({
+const menuPreviewSchema = z.object({
   headings: z.array(z.string()),
   choices: menuChoicesSchema.required(),
   accepted: z.int(),

@@ -26,7 +26,7 @@ const summarySchema = z.object({
   lastDate: z.string().optional(),
 });
 
-export const previewSchema = summarySchema.extend({
+const previewSchema = summarySchema.extend({
   id: z.string(),
   units: z.array(z.string()),
   alreadyThere: z.int(),

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { publishStatusSchema } from '../publishing/index.ts';
 import { defineRoute, emptyReply, idParams } from '../route.ts';
 
-export const managedLessonSchema = z.object({
+const managedLessonSchema = z.object({
   id: z.string(),
   lesson: authoredLessonSchema,
   status: publishStatusSchema,

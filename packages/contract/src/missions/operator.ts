@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { publishStatusSchema } from '../publishing/index.ts';
 import { defineRoute, emptyReply, idParams } from '../route.ts';
 
-export const managedMissionSchema = z.object({
+const managedMissionSchema = z.object({
   id: z.string(),
   mission: missionSchema,
   status: publishStatusSchema,

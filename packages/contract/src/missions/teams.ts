@@ -6,7 +6,7 @@ const name = z.string().trim().min(1).max(TEAM_NAME_LENGTH);
 
 const standingSchema = z.object({ rank: z.int(), percent: z.int() });
 
-export const teamsSchema = z.object({
+const teamsSchema = z.object({
   own: z
     .object({
       name: z.string(),

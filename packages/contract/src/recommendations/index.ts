@@ -5,7 +5,7 @@ import * as z from 'zod';
 import { defineCollection } from '../collection.ts';
 import { defineRoute, emptyReply } from '../route.ts';
 
-export const adviceSchema = z.object({
+const adviceSchema = z.object({
   /** Empty after the data that they came from was withdrawn. */
   items: z.array(recommendationSchema),
   createdAt: instantSchema,

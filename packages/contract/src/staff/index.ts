@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { typedAddressSchema } from '../accounts/index.ts';
 import { defineRoute, emptyReply, idSchema } from '../route.ts';
 
-export const roleSchema = z.enum(['operator', 'admin', 'clerk']);
+const roleSchema = z.enum(['operator', 'admin', 'clerk']);
 export type Role = z.infer<typeof roleSchema>;
 
 /** Clerks sign in to the store page, everyone else to the console. */
@@ -72,8 +72,7 @@ const staffFields = {
   storeId: idSchema.optional(),
   disabled: z.boolean(),
 };
-export const staffAccountSchema = z.object({ ...staffFields, id: z.string(), hasSecondFactor: z.boolean() });
-export type StaffAccount = z.infer<typeof staffAccountSchema>;
+const staffAccountSchema = z.object({ ...staffFields, id: z.string(), hasSecondFactor: z.boolean() });
 
 export const listStaff = defineRoute({
   method: 'GET',

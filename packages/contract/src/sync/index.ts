@@ -4,14 +4,14 @@ import { defineRoute, idSchema } from '../route.ts';
 
 export const SYNC_PROTOCOL = 1;
 export const MAX_CHANGES = 500;
-export const MAX_PAGE_ROWS = 5000;
+const MAX_PAGE_ROWS = 5000;
 export const SYNC_BODY_LIMIT = 8 * 1024 * 1024;
 
 /** Milliseconds on the server's clock. It orders edits of one row and is never a cursor. */
 const stampSchema = z.int().min(0);
 
 /** `data` is null for a deleted row. */
-export const syncedRowSchema = z.object({
+const syncedRowSchema = z.object({
   collection: z.string(),
   id: z.string(),
   stamp: stampSchema,
@@ -22,7 +22,7 @@ export const syncedRowSchema = z.object({
 export type SyncedRow = z.infer<typeof syncedRowSchema>;
 
 /** `data` is checked against the collection entry by entry, so that one bad entry does not block the rest. */
-export const changeSchema = z.object({
+const changeSchema = z.object({
   entry: z.int().min(0),
   collection: z.string().max(60),
   id: idSchema,
@@ -31,7 +31,7 @@ export const changeSchema = z.object({
 });
 export type Change = z.infer<typeof changeSchema>;
 
-export const outcomeSchema = z.object({
+const outcomeSchema = z.object({
   entry: z.int(),
   /** The stamp that the edit competed with. */
   stamp: stampSchema,
@@ -42,7 +42,7 @@ export const outcomeSchema = z.object({
 });
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const cursorSchema = z.object({
+const cursorSchema = z.object({
   epoch: z.string().max(60),
   own: z.int().min(0),
   published: z.int().min(0),
@@ -75,5 +75,4 @@ export const sync = defineRoute({
     rows: z.array(syncedRowSchema),
   }),
 });
-export type SyncRequest = z.output<typeof sync.body>;
 export type SyncReply = z.output<typeof sync.response>;

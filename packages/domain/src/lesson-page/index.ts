@@ -1,5 +1,6 @@
 import { Marked } from 'marked';
 import { LESSON_IMAGE_PATH } from '../lessons/index.ts';
+import type { Colors } from '../look/index.ts';
 import { escapeHtml, type Language } from '../text/index.ts';
 
 const IMAGE_ADDRESS = new RegExp(`^${LESSON_IMAGE_PATH}[\\w-]+$`);
@@ -34,7 +35,7 @@ export interface LessonPage {
   language: Language;
   /** The server's origin. */
   origin: string;
-  colors: { ground: string; text: string; line: string; link: string; tint: string };
+  colors: Colors;
 }
 
 /** A whole document that can run no script and load nothing but our server's lesson images. */
@@ -49,8 +50,8 @@ body { margin: 0; padding: 0 16px 24px; font: 1rem/1.6 system-ui, sans-serif; ov
 h1 { font-size: 1.75rem; line-height: 1.2; margin: 8px 0 16px; }
 h2, h3 { font-size: 1.25rem; line-height: 1.3; margin: 24px 0 8px; }
 p, ul, ol { margin: 0 0 12px; } ul, ol { padding-left: 24px; } li { margin-bottom: 4px; }
-a { color: ${colors.link}; } img { max-width: 100%; border-radius: 16px; } pre { white-space: pre-wrap; }
-blockquote { margin: 16px 0; padding: 16px; border-radius: 16px; background: ${colors.tint}; }
+a { color: ${colors.action}; } img { max-width: 100%; border-radius: 16px; } pre { white-space: pre-wrap; }
+blockquote { margin: 16px 0; padding: 16px; border-radius: 16px; background: ${colors.actionTint}; }
 blockquote p:last-child { margin: 0; }
 table { width: 100%; margin: 16px 0; border-collapse: collapse; font-variant-numeric: tabular-nums; }
 th, td { padding: 8px 8px 8px 0; border-bottom: 1px solid ${colors.line}; text-align: start; vertical-align: top; }

@@ -16,6 +16,9 @@ export const scheduleSchema = z.object({
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
 
+export const nameWithDose = ({ name, dose }: Pick<Schedule, 'name' | 'dose'>): string =>
+  dose ? `${name} ${dose}` : name;
+
 export interface Dose {
   /** The id of the record that a tap makes. It is the same on every device, so two taps make one record. */
   id: string;
@@ -62,7 +65,7 @@ export function adherenceOf(
     if (date === now.date && time > now.time && !takenIds.has(id)) continue;
     const { due = 0, taken = 0 } = byCourse.get(schedule.course) ?? {};
     byCourse.set(schedule.course, {
-      name: [schedule.name, schedule.dose].filter(Boolean).join(' '),
+      name: nameWithDose(schedule),
       due: due + 1,
       taken: taken + Number(takenIds.has(id)),
     });

@@ -1,11 +1,11 @@
 import { lessonPage } from '@campus/domain/lesson-page';
-import { type AuthoredLesson } from '@campus/domain/lessons';
+import type { AuthoredLesson } from '@campus/domain/lessons';
+import { palettes } from '@campus/domain/look';
 import { inLanguage, type Language } from '@campus/domain/text';
 import { Stack, Text } from '@mantine/core';
 import { useColorScheme } from '@mantine/hooks';
-import { type ReactElement } from 'react';
-import { language, t } from '@/platform/i18n';
-import { palettes } from '@/platform/theme';
+import type { ReactElement } from 'react';
+import { t } from '@/platform/i18n';
 
 export function LessonPreview({
   lesson: { title, body, activity },
@@ -14,13 +14,13 @@ export function LessonPreview({
   lesson: AuthoredLesson;
   shownIn: Language;
 }): ReactElement {
-  const { ground, text, line, action, tint } = palettes[useColorScheme()];
+  const colors = palettes[useColorScheme()];
   const html = lessonPage({
     title: inLanguage(title, shownIn),
     body: inLanguage(body, shownIn),
     language: shownIn,
     origin: location.origin,
-    colors: { ground, text, line, link: action, tint },
+    colors,
   });
   return (
     <Stack maw={390} mx="auto">

@@ -1,18 +1,18 @@
 import { checkCode, type Verdict } from '@campus/contract/coupons';
+import { palettes } from '@campus/domain/look';
 import { Button, Center, Stack, Text, Title } from '@mantine/core';
 import { useMutation } from '@tanstack/react-query';
 import { CircleCheck, CirclePause, CircleX, Ticket, type IconNode } from 'lucide';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { api, newId, queries } from '@/platform/api';
 import { formatMoment, said, t } from '@/platform/i18n';
-import { palettes } from '@/platform/theme';
 import { Icon } from '@/ui';
 
-const { action, caution, risk, tint } = palettes.light;
+const { action, caution, risk, actionTint } = palettes.light;
 
 // A coupon that is only valid must not look like one that is used up, or it would be handed over unconfirmed.
 const looks = {
-  open: { icon: Ticket, ground: tint, ink: action },
+  open: { icon: Ticket, ground: actionTint, ink: action },
   good: { icon: CircleCheck, ground: action, ink: 'white' },
   wait: { icon: CirclePause, ground: caution, ink: 'white' },
   bad: { icon: CircleX, ground: risk, ink: 'white' },

@@ -1,3 +1,3 @@
 export { CheckupsCard } from './checkups-card';
-export { flagText, formatValue, useCheckups, useLens } from './lens';
+export { flagText, useCheckups, useLens } from './lens';
 export { UnlinkRow } from './unlink-row';

@@ -8,16 +8,15 @@ import {
   type ImportAnswers,
   type ImportPreview,
 } from '@campus/contract/imports';
-import { importLimits, skipReasons, type SkipReason } from '@campus/domain/imports';
+import { importLimits } from '@campus/domain/imports';
 import { useEffect, useState, type ReactElement } from 'react';
 import type * as z from 'zod';
 import { useAction } from '@/platform/action';
 import { useOnline, useRows, useServer, useServerAction } from '@/platform/data';
 import { pickFile, type PickedFile } from '@/platform/files';
-import { formatNumber, said, t } from '@/platform/i18n';
+import { t } from '@/platform/i18n';
 import {
   attempt,
-  Badge,
   Button,
   Caption,
   Card,
@@ -26,51 +25,15 @@ import {
   ListRow,
   ProgressBar,
   Screen,
-  Text,
   toast,
 } from '@/ui';
+import { PreviewCard } from './preview-card';
 import { answerText, countsText, fileProblems, periodText, questionText, sourcesText } from './wording';
 
 type Step =
   | { question: z.infer<typeof questionSchema>; answers: ImportAnswers }
   | { preview: ImportPreview }
   | undefined;
-
-const PreviewCard = ({ preview }: { preview: ImportPreview }): ReactElement => (
-  <Card title={t('Preview', '미리 보기')}>
-    <Caption>{[sourcesText(preview.sources), periodText(preview)].filter(Boolean).join(' · ')}</Caption>
-    {countsText(preview.counts).map((line) => (
-      <Text key={line} bold>
-        {line}
-      </Text>
-    ))}
-    {Object.keys(preview.counts).length === 0 && (
-      <Text bold>{t('Nothing new in this file', '이 파일에는 새 기록이 없어요')}</Text>
-    )}
-    {preview.alreadyThere > 0 && (
-      <Text>
-        {t(
-          `Already here: ${formatNumber(preview.alreadyThere)}`,
-          `이미 있는 기록: ${formatNumber(preview.alreadyThere)}건`,
-        )}
-      </Text>
-    )}
-    {preview.units.length > 0 && (
-      <Caption>
-        {t(`Units read: ${preview.units.join(', ')}`, `읽은 단위: ${preview.units.join(', ')}`)}
-      </Caption>
-    )}
-    {preview.skipped.map(({ reason, count, examples }) => (
-      <ListRow
-        key={reason}
-        title={said(skipReasons[reason as SkipReason] ?? reason)}
-        detail={examples.join('; ')}
-      >
-        <Badge label={t(`${formatNumber(count)} skipped`, `${formatNumber(count)}건 제외`)} />
-      </ListRow>
-    ))}
-  </Card>
-);
 
 export default function ImportScreen(): ReactElement {
   const server = useServer();

@@ -87,7 +87,7 @@ export default function LessonScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data: lesson, isLoading } = useRow(lessons, id);
   const completion = useRow(lessonCompletions, id).data;
-  const { ground, text, line, action, actionTint } = useColors();
+  const colors = useColors();
   const [answering, setAnswering] = useState(false);
   const footer = completion ? (
     <>
@@ -124,7 +124,7 @@ export default function LessonScreen(): ReactElement {
             body: said(lesson.body),
             language: language.get(),
             origin: serverOrigin ?? '',
-            colors: { ground, text, line, link: action, tint: actionTint },
+            colors,
           })}
         />
       ) : (

@@ -1,11 +1,11 @@
 import { schedules } from '@campus/contract/medications';
 import { measurements } from '@campus/contract/records';
-import { dosesOn, type Dose } from '@campus/domain/medications';
+import { dosesOn, nameWithDose, type Dose } from '@campus/domain/medications';
 import { localInstant } from '@campus/domain/time';
 import type { LocalStore } from '@campus/sync';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { announceSaved } from '@/features/records';
+import { announceSaved, statusNames } from '@/features/records';
 import { useRows, useStore, useStoreQuery, useToday } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
 import { attempt, Button, Card, Chips, ListRow, optionsOf, Row, Stack, Text, toast } from '@/ui';
@@ -60,14 +60,14 @@ function Round({ doses, when }: { doses: Dose[]; when: string }): ReactElement {
         )}
       </Row>
       {doses.map((dose, place) => {
-        const name = [dose.schedule.name, dose.schedule.dose].filter(Boolean).join(' ');
+        const name = nameWithDose(dose.schedule);
         const record = records?.[place];
         return (
           <ListRow key={dose.id} title={name}>
             <Chips
               bare
               label={`${name}, ${when}`}
-              options={optionsOf({ taken: t('Taken', '복용'), skipped: t('Skipped', '건너뜀') })}
+              options={optionsOf(statusNames())}
               value={record?.type === 'medication' ? record.status : undefined}
               onChange={(status) =>
                 attempt(

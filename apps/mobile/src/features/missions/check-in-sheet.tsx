@@ -6,11 +6,11 @@ import { addDays, startOfDayInZone } from '@campus/domain/time';
 import type { ReactElement } from 'react';
 import { useCampus, useCampusDay } from '@/features/accounts';
 import { useApi, useRows, useSync } from '@/platform/data';
-import { formatNumber, said, t } from '@/platform/i18n';
+import { t } from '@/platform/i18n';
 import { Button, TextField, toast } from '@/ui';
 import { FormSheet, unlessProblems, useFields } from '@/ui/form';
 import type { Listed } from './cards';
-import { missionProblems } from './wording';
+import { missionProblems, targetText } from './wording';
 
 interface Props extends Listed {
   onClose: () => void;
@@ -26,7 +26,7 @@ function CheckInForm({
   const api = useApi();
   const { syncNow } = useSync();
   const day = useCampusDay();
-  const target = `${formatNumber(mission.dailyTarget)}${t(' ', '')}${said(mission.unit)}`;
+  const target = targetText(mission);
   const form = useFields({
     initial: { total: String(Math.max(recorded ?? 0, checkIns?.[day] ?? 0) || '') },
     read({ total }) {

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useCampusDay } from '@/features/accounts';
 import { useOnline, useRow, useServerAction } from '@/platform/data';
-import { counted, formatDays, formatNumber, formatPoints, said, t } from '@/platform/i18n';
+import { counted, formatDays, formatPoints, said, t } from '@/platform/i18n';
 import {
   Button,
   Caption,
@@ -22,7 +22,7 @@ import { Calendar } from './calendar';
 import { CheckInSheet, periodOf, useMissions, type Listed } from './cards';
 
 import { TeamsCard } from './teams-card';
-import { missionProblems } from './wording';
+import { missionProblems, targetText } from './wording';
 
 function MissionDetail(listed: Listed): ReactElement {
   const { id, mission, phase, checkIns } = listed;
@@ -34,7 +34,7 @@ function MissionDetail(listed: Listed): ReactElement {
   const [checking, setChecking] = useState(false);
   const [soFar, reachable] = [formatPoints(own.pointsSoFar), formatPoints(own.reachablePoints)];
   const together = percentMet(daysMet ?? 0, participants * own.days);
-  const target = `${formatNumber(mission.dailyTarget)}${t(' ', '')}${said(mission.unit)}`;
+  const target = targetText(mission);
   const outcome =
     phase !== 'closed'
       ? t(

@@ -1,6 +1,6 @@
-import { TEAM_MAX_SIZE } from '@campus/domain/missions';
+import { TEAM_MAX_SIZE, type Mission } from '@campus/domain/missions';
 import type { Wording } from '@/platform/errors';
-import { t } from '@/platform/i18n';
+import { formatNumber, said, t } from '@/platform/i18n';
 
 export const missionProblems = (): Wording => ({
   mission_ended: t('This mission has ended.', '이미 끝난 미션이에요.'),
@@ -14,3 +14,6 @@ export const missionProblems = (): Wording => ({
     `이 팀은 정원 ${TEAM_MAX_SIZE}명이 모두 찼어요.`,
   ),
 });
+
+export const targetText = (mission: Mission): string =>
+  `${formatNumber(mission.dailyTarget)}${t(' ', '')}${said(mission.unit)}`;

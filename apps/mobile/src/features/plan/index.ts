@@ -1,2 +1,2 @@
 export { AddToPlanButton, TodayCard } from './cards';
-export { readWeek, useWeek } from './week';
+export { readWeek } from './week';

@@ -1,4 +1,5 @@
 import type { Preferences } from '@campus/domain/accounts';
+import { nameWithDose } from '@campus/domain/medications';
 import {
   measurementTypes,
   toShown,
@@ -77,7 +78,7 @@ export function describeRecord(
       };
     case 'medication':
       return {
-        title: [record.name, record.dose].filter(Boolean).join(' '),
+        title: nameWithDose(record),
         kind: statusNames()[record.status],
       };
     case 'diet':

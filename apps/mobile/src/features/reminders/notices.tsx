@@ -14,12 +14,11 @@ import {
 } from '@campus/domain/reminders';
 import { DAY, dayNumber, localDay, localInstant, weekStartOf } from '@campus/domain/time';
 import type { LocalStore } from '@campus/sync';
-import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useNow, useStore, useStoreQuery, useSyncState, useToday } from '@/platform/data';
 import { t } from '@/platform/i18n';
 import { hasNotifications, replaceNotifications, useTappedNotice } from '@/platform/notifications';
-import { Notice } from '@/ui';
+import { Notice, startAt } from '@/ui';
 import { usePermission } from './permission';
 
 const SOURCES = [
@@ -100,10 +99,7 @@ function Scheduler(): null {
         })),
       );
   }, [store, sources, syncedAt, permission]);
-  useTappedNotice((kind) => {
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate(SCREENS[kind as Due['kind']]);
-  });
+  useTappedNotice((kind) => startAt(SCREENS[kind as Due['kind']]));
   return null;
 }
 

@@ -1,19 +1,20 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { usePreferences } from '@/features/accounts';
 import { t } from '@/platform/i18n';
 import {
   BAR_GROWTH,
-  MostGrowth,
-  useRoom,
   Icon,
+  MostGrowth,
   pressedStyle,
   radius,
   space,
+  startAt,
   TAP_SIZE,
   Text,
   useColors,
+  useRoom,
   type IconName,
 } from '@/ui';
 
@@ -34,11 +35,6 @@ const destinations = (): { href: string; icon: IconName; label: string; leadsTo:
   },
   { href: '/simulator', icon: 'utensils', label: t('Simulator', '시뮬레이터'), leadsTo: /^\/simulator/ },
 ];
-
-function open(href: string): void {
-  if (router.canDismiss()) router.dismissAll();
-  router.navigate(href);
-}
 
 /** The five tabs: a bar at the bottom, or a rail at the side of a wide window. */
 export function Navigation({ rail }: { rail?: boolean }): ReactElement {
@@ -76,7 +72,7 @@ export function Navigation({ rail }: { rail?: boolean }): ReactElement {
               role="button"
               aria-label={label}
               aria-current={isCurrent ? 'page' : undefined}
-              onPress={() => open(href)}
+              onPress={() => startAt(href)}
               style={({ pressed }) => [
                 { minHeight: TAP_SIZE, alignItems: 'center' },
                 rail

@@ -2,6 +2,7 @@ import { checkups } from '@campus/contract/checkups';
 import { measurements } from '@campus/contract/records';
 import type { Preferences, Profile } from '@campus/domain/accounts';
 import { indicators, shownIndicators, shownUnit, shownValue, type Lens } from '@campus/domain/checkups';
+import { nameWithDose } from '@campus/domain/medications';
 import {
   meanOf,
   toShown,
@@ -114,7 +115,7 @@ export async function summaryPage(store: LocalStore, request: SummaryRequest): P
   });
   const unscheduled = (await recordsOf('medication')).flatMap((record) =>
     record.type === 'medication' && !record.scheduleId && record.status === 'taken'
-      ? [[record.name, record.dose].filter(Boolean).join(' ')]
+      ? [nameWithDose(record)]
       : [],
   );
   const medicationRows = [

@@ -36,7 +36,7 @@ export interface TestMember {
   setOnline: (online: boolean) => void;
 }
 
-export function memoryConnection(): SqliteConnection {
+function memoryConnection(): SqliteConnection {
   // Jest's resolver predates this module.
   const database = new (process.getBuiltinModule('node:sqlite').DatabaseSync)(':memory:');
   return {

@@ -6,6 +6,7 @@ import {
   readReply,
   routeUrl,
   UNREACHABLE,
+  unreachable,
   type Api,
   type Route,
 } from '@campus/contract';
@@ -33,8 +34,6 @@ export interface Credentials {
   token?: string | undefined;
   onRefusal?: (refusal: ApiError) => void;
 }
-
-const unreachable = (): ApiError => new ApiError(0, UNREACHABLE, 'The server could not be reached.');
 
 export function connect({ token, onRefusal }: Credentials = {}): Server {
   const target = (path: string, headers: Record<string, string>): ReturnType<Server['request']> => {

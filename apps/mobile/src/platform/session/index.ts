@@ -1,9 +1,2 @@
-export {
-  beginSession,
-  endSession,
-  refreshAccount,
-  resumeSession,
-  startSession,
-  updateAccount,
-} from './lifecycle';
-export { useSession, type ActiveSession, type Ending, type Session, type StartFailure } from './state';
+export { beginSession, endSession, resumeSession, startSession, updateAccount } from './lifecycle';
+export { useSession, type Ending, type StartFailure } from './state';

@@ -185,7 +185,7 @@ export function updateAccount(account: Account): Promise<void> {
   });
 }
 
-export async function refreshAccount(): Promise<void> {
+async function refreshAccount(): Promise<void> {
   const shown = session.get();
   const account = shown.phase === 'signedIn' && (await shown.server.api(getAccount).catch(() => undefined));
   if (account && session.get() === shown) await updateAccount(account);

@@ -7,7 +7,7 @@ export type Ending =
 
 export type StartFailure = 'noServerAddress' | 'databaseBusy' | 'storageFull' | 'storageFailed';
 
-export interface ActiveSession extends SignedIn {
+interface ActiveSession extends SignedIn {
   phase: 'signedIn';
   /** False when the data is only in this page's memory. */
   lasting: boolean;

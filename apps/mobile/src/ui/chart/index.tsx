@@ -8,7 +8,7 @@ import { useColors } from '../theme';
 import { positionsOf, valuesAt, type ChartModel } from './model';
 import { Plot } from './plot';
 
-export type { ChartModel, Series } from './model';
+export type { Series } from './model';
 
 interface Props extends ChartModel {
   /** Lets several charts share one cursor. */

@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { ApiError } from '@campus/contract';
+import { plainCode } from '@campus/domain/codes';
 import type { Language } from '@campus/domain/text';
 import { HOUR, MINUTE } from '@campus/domain/time';
 import type { Config } from '../../platform/config.ts';
@@ -66,7 +67,7 @@ export async function redeemCode(
   email: string,
   typed: string,
 ): Promise<void> {
-  const code = typed.normalize('NFKC').replace(/[\s-]/g, '');
+  const code = plainCode(typed);
   const isRight = await db.write(async (tx) => {
     const tried = await tx
       .updateTable('sign_in_challenges')

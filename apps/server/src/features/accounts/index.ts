@@ -14,9 +14,8 @@ import { sweepSessions } from './sessions.ts';
 import { signInEndpoints } from './sign-in.ts';
 import { singleSignOnEndpoints } from './single-sign-on.ts';
 
-export { addressOfLink, redeemCode, redeemLink, sendChallenge } from './challenges.ts';
+export { redeemCode, redeemLink, sendChallenge } from './challenges.ts';
 export { hasConsent, recordConsent } from './consents.ts';
-export type { MemberCaller } from './guards.ts';
 export { asAccount, memberIdOf, provenMember, readMember, requireAddress } from './members.ts';
 export { onboard } from './onboarding.ts';
 export { createSession } from './sessions.ts';

@@ -13,11 +13,12 @@ import { endpoint } from '../../platform/http/endpoint.ts';
 import { notFound } from '../../platform/http/errors.ts';
 import { audit, audited } from '../staff/index.ts';
 import { changeMembers } from '../sync/index.ts';
-import { readCatalogue, restock, stockProblems, storeCoupon, storeStore } from './catalogue.ts';
+import { readCatalogue, restock, storeCoupon, storeStore } from './catalogue.ts';
 import { redeem } from './redeeming.ts';
 import { salesProblems } from './sales.ts';
 import { expireDue, giveBack, holdOpen, settle, useUp, withOwners } from './settling.ts';
 import { statementEndpoints } from './statements.ts';
+import { stockProblems } from './stock-check.ts';
 import { storeEndpoints } from './store.ts';
 
 export { storeCoupon, storeStore } from './catalogue.ts';

@@ -23,14 +23,12 @@ export interface MenuRow {
 const GRAMS: Record<string, number> = { g: 1, ml: 1, mg: 0.001, kg: 1000, l: 1000, oz: 28.3495 };
 const UNIT = /\s*(m?[gl]|kg|oz)$/i;
 const UNIT_IN_HEADING = /[([]\s*(m?[gl]|kg|oz)\s*[)\]]/i;
-const EXPONENT = /^\d(\.\d+)?e[+-]?\d+$/i;
 
 function gramsIn({ cell, heading }: MenuRow, field: MenuField): number | undefined {
   const written = cell(field).normalize('NFKC');
   const text = written.replace(UNIT, '');
   const unit = (UNIT.exec(written) ?? UNIT_IN_HEADING.exec(heading(field) ?? ''))?.[1] ?? 'g';
   const factor = GRAMS[unit.toLowerCase()] ?? 1;
-  if (EXPONENT.test(text)) return Number(text) * factor;
   // Only a portion's grams or a figure in mg reach a thousand. Beside decimal commas, a point marks thousands too.
   const mayBeThousands = factor < 1 || (factor === 1 && field === 'portionG');
   const hasDecimalPoints = nutrients.some((name) => cell(name).includes('.'));

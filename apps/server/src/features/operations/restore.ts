@@ -21,7 +21,7 @@ declare module '../../platform/context.ts' {
 
 const SQLITE_BUSY = 5;
 /** In place of an epoch while a restore is unfinished, so that no server starts on half of one. */
-export const RESTORING = 'restoring';
+const RESTORING = 'restoring';
 
 export function requireServerStopped({ DATA_DIR }: Config): void {
   if (!existsSync(sqliteFile(DATA_DIR))) return;

@@ -6,7 +6,7 @@ import { language, t } from '@/platform/i18n';
 import { updateAccount } from '@/platform/session';
 import { Button, Failure, TextField, toast } from '@/ui';
 import { FormSheet, unlessProblems, useFields } from '@/ui/form';
-import { signInWording } from '../sign-in/shared';
+import { signInWording } from '../sign-in/wording';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { account, server } = useSignedIn();

@@ -6,7 +6,10 @@ import { t } from '@/platform/i18n';
 import { publicServer } from '@/platform/network';
 import { useOnMount } from '@/platform/on-mount';
 import { Button, Card, Failure, Screen, Text } from '@/ui';
-import { enter, signInWording, thisDevice, useDeviceQuestion, usePublicCampus } from './shared';
+import { thisDevice, useDeviceQuestion } from './device';
+import { enter } from './enter';
+import { usePublicCampus } from './public-campus';
+import { signInWording } from './wording';
 
 /** Mail scanners open links, so nothing is used up until the member confirms. */
 function Confirmation({ token }: { token: string }): ReactElement {

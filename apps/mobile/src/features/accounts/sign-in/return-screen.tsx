@@ -8,7 +8,9 @@ import { publicServer } from '@/platform/network';
 import { useOnMount } from '@/platform/on-mount';
 import { takeArrival } from '@/platform/outside';
 import { Button, Failure, Screen } from '@/ui';
-import { enter, signInWording, thisDevice } from './shared';
+import { thisDevice } from './device';
+import { enter } from './enter';
+import { signInWording } from './wording';
 
 export default function ReturnScreen(): ReactElement {
   const parameters = useLocalSearchParams<Record<string, string>>();

@@ -26,7 +26,10 @@ import {
   Text,
   TextField,
 } from '@/ui';
-import { enter, signInWording, thisDevice, useDeviceQuestion, usePublicCampus } from './shared';
+import { thisDevice, useDeviceQuestion } from './device';
+import { enter } from './enter';
+import { usePublicCampus } from './public-campus';
+import { signInWording } from './wording';
 
 function endingText(ending: Ending | undefined): string | undefined {
   if (ending?.cause === 'deletionRequested')

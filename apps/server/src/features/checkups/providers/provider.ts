@@ -5,7 +5,7 @@ import { indicatorCodes, type CheckupResult } from '@campus/domain/checkups';
 import type { Instant } from '@campus/domain/time';
 import * as z from 'zod';
 
-export interface ProviderRequest {
+interface ProviderRequest {
   /** Verified by the member's sign-in. */
   email: string;
   onPhone: boolean;

@@ -1,3 +1,4 @@
+import { indicatorCodes } from '@campus/domain/checkups';
 import { plainHeading, type Table } from '../../../platform/files/table.ts';
 import { columnOf, isMeasure, type Column, type Role } from './columns.ts';
 import { sources, spreadsheet, type Source } from './sources.ts';
@@ -10,19 +11,8 @@ export interface Layout {
   holdsCheckups: boolean;
 }
 
-const LABORATORY: (Role | undefined)[] = [
-  'HBA1C',
-  'TCHOL',
-  'HDL',
-  'LDL',
-  'TG',
-  'AST',
-  'ALT',
-  'GGT',
-  'HGB',
-  'CREAT',
-  'EGFR',
-];
+const AT_HOME_TOO: Role[] = ['SBP', 'DBP', 'BMI', 'WAIST', 'GLU'];
+const LABORATORY = indicatorCodes.filter((code) => !AT_HOME_TOO.includes(code));
 
 function holdsCheckups(columns: Column[]): boolean {
   const has = (...roles: (Role | undefined)[]): boolean => columns.some(({ role }) => roles.includes(role));
