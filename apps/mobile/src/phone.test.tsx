@@ -1,4 +1,5 @@
 // What differs on a phone, where the browser tests cannot see it.
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import * as Notifications from 'expo-notifications';
@@ -14,6 +15,7 @@ import { loadSignIn, peekSignIn, saveSignIn } from '@/platform/session/saved';
 import { writeSecret } from '@/platform/storage/secrets';
 import { Sheet, Text } from '@/ui';
 import { useFieldInView } from '@/ui/field-in-view';
+import { WhenField } from '@/ui/when-field';
 
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
@@ -102,4 +104,13 @@ test('files left in the cache are discarded', () => {
   expect(file.exists).toBe(true);
   discardCachedFiles();
   expect(file.exists).toBe(false);
+});
+
+test('each phone’s own picker gives a time as HH:MM', async () => {
+  const onChange = jest.fn();
+  await render(<WhenField mode="time" label="Time" value="08:00" onChange={onChange} />);
+  if (!onIos) await fireEvent.press(screen.getByRole('button'));
+  const picker = onIos ? screen.getByLabelText('Time').props : DateTimePickerAndroid.open.mock.lastCall[0];
+  picker.onValueChange({}, new Date(2000, 0, 3, 21, 5));
+  expect([picker.value.getHours(), onChange.mock.calls]).toEqual([8, [['21:05']]]);
 });

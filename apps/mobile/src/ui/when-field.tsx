@@ -1,6 +1,6 @@
 import { localDay, localInstant, localTime } from '@campus/domain/time';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { formatWhen, language } from '@/platform/i18n';
 import { Button } from './button';
@@ -11,34 +11,31 @@ export interface WhenFieldProps extends FieldProps {
   mode: 'date' | 'time';
 }
 
-/** iOS shows its picker in place; Android's is a dialog that opens when it is rendered. */
+/** iOS shows its picker in place. Android's dialog is opened by a call, since its component opens it anew at each render. */
 export function WhenField({ mode, value, onChange, ...labels }: WhenFieldProps): ReactElement {
-  const [open, setOpen] = useState(false);
   const instant = mode === 'date' ? localInstant(value, '12:00') : localInstant('2000-01-03', value);
-  const isInline = Platform.OS === 'ios';
   const shown = formatWhen(instant, mode);
+  const picker = {
+    mode,
+    value: new Date(instant),
+    onValueChange: (_event: unknown, picked: Date): void =>
+      onChange((mode === 'date' ? localDay : localTime)(picked.getTime())),
+  };
   return (
     <Labelled {...labels}>
-      {!isInline && (
+      {Platform.OS === 'ios' ? (
+        <DateTimePicker
+          {...picker}
+          locale={language.get()}
+          accessibilityLabel={labels.label}
+          style={{ alignSelf: 'flex-start' }}
+        />
+      ) : (
         <Button
           kind="secondary"
           label={shown}
           name={`${shown}, ${labels.label}`}
-          onPress={() => setOpen(true)}
-        />
-      )}
-      {(isInline || open) && (
-        <DateTimePicker
-          mode={mode}
-          value={new Date(instant)}
-          locale={language.get()}
-          accessibilityLabel={labels.label}
-          style={{ alignSelf: 'flex-start' }}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, picked) => {
-            setOpen(false);
-            onChange((mode === 'date' ? localDay : localTime)(picked.getTime()));
-          }}
+          onPress={() => DateTimePickerAndroid.open(picker)}
         />
       )}
     </Labelled>
