@@ -51,6 +51,15 @@ test('an empty campus reaches its first statement by keyboard, and a form outliv
   await activate('Save');
   await expect(page.getByRole('row', { name: 'Tea' })).toHaveText(/TeaCafé501,8005Published/);
 
+  await activate('Change stock');
+  await type(field(page, 'Add to the stock'), '-9');
+  await activate('Save');
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(button(page, 'Save')).toBeFocused();
+  page.once('dialog', (question) => void question.accept());
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Change stock')).toBeFocused();
+
   await activate('Staff', 'link');
   await activate('Add staff');
   await type(field(page, 'E-mail address'), 'till@example.edu');

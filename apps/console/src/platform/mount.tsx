@@ -8,10 +8,12 @@ import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { queries } from './api';
 import { language } from './i18n';
+import { keepFocus } from './keep-focus';
 import { theme, variables } from './theme';
 
 export function mount(page: ReactNode): void {
   document.documentElement.lang = language;
+  keepFocus();
   createRoot(document.getElementById('root') as HTMLElement, {
     // A page that cannot be fetched offline says so itself.
     onCaughtError: (error) => navigator.onLine && console.error(error),

@@ -4,7 +4,7 @@ body {
   word-break: keep-all;
   overflow-wrap: anywhere;
 }
-[tabindex='-1']:is(main, h1) {
+[tabindex='-1']:is(body, main, div, h1) {
   outline: none;
 }
 

@@ -45,6 +45,7 @@ const SettingsEditor = ({
               <Choice
                 label={t('Kind', '종류')}
                 options={kinds}
+                autoFocus={contact.name === ''}
                 {...form.getInputProps(`contacts.${index}.kind`)}
               />
               <TextInput label={t('Name', '이름')} {...form.getInputProps(`contacts.${index}.name`)} />

@@ -60,6 +60,7 @@ const Figures = ({ members, activeThisWeek, outstanding, days }: Dashboard): Rea
           {days.some((day) => day[name as keyof typeof plots]) ? (
             <BarChart
               h={180}
+              style={{ overflowX: 'clip' }}
               strokeDasharray="0"
               gridColor="var(--line)"
               textColor="var(--muted)"
