@@ -10,7 +10,7 @@ export const PAGES = [
     .split(' ')
     .map((name) => `/console/${name}`),
 ];
-export const MENU = 'Name,Portion (g),Carbs,Sugar,Protein,Fat\n제육덮밥,450,92,12,31,22\nSoup,300,,1,4,2\n';
+const MENU = 'Name,Portion (g),Carbs,Sugar,Protein,Fat\n제육덮밥,450,92,12,31,22\nSoup,300,,1,4,2\n';
 
 export const steps =
   (...all: Step[]): Step =>
@@ -42,7 +42,7 @@ export const amend =
 
 const edit = tap(/^(Edit|수정)$/);
 const giveMenu =
-  (text: string): Step =>
+  (text): Step =>
   (page) =>
     page.locator('[type=file]').setInputFiles(csvFile(text));
 const refused = (open: RegExp) => steps(tap(open), submit, untilSaid);
@@ -60,6 +60,9 @@ export const FORMS: Screen[] = [
   on('deletions', 'confirm', tap(/Complete now|지금 삭제/)),
   on('missions', 'templates', tap(/template|템플릿/)),
   on('foods', 'menu', giveMenu(MENU), until(/^Soup$/)),
+  on('foods', 'encoding', giveMenu(Buffer.from('Name,Carbs\nCaf\xe9,1\n', 'latin1')), (page) =>
+    page.getByRole('heading', { level: 2 }).waitFor(),
+  ),
   on('foods', 'no-match', (page) => page.getByRole('searchbox').fill('zzz')),
 ];
 

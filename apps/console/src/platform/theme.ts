@@ -19,6 +19,7 @@ export const theme = createTheme({
     Checkbox: { defaultProps: { radius: 'sm', iconColor: 'var(--onAction)' } },
     Radio: { defaultProps: { iconColor: 'var(--onAction)' } },
     Code: { defaultProps: { color: 'var(--sunken)' } },
+    Notification: { defaultProps: { withBorder: true } },
     Input: { defaultProps: { size: 'md' } },
   },
 });

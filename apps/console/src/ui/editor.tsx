@@ -19,7 +19,7 @@ export function Editor<Values extends Record<string, unknown>, Saved>({
   const form = useSchemaForm(initial, props.schema);
   // Mantine returns the focus when a dialog closes, but not when it unmounts.
   const [opener] = useState(document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus(), [opener]);
+  useEffect(() => () => (opener?.isConnected ? opener : document.querySelector('main'))?.focus(), [opener]);
   const close = (): void => {
     if (!form.isDirty() || confirm(t('Discard your changes?', '변경 내용을 버릴까요?'))) onClose();
   };

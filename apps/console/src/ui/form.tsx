@@ -1,7 +1,7 @@
 import { Box, Button, Group, Paper, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useForm, type UseFormReturnType } from '@mantine/form';
 import { useWindowEvent } from '@mantine/hooks';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import type * as z from 'zod';
 import { useChange } from '@/platform/api';
 import { t } from '@/platform/i18n';
@@ -49,17 +49,16 @@ export function Form<Values extends Record<string, unknown>, Saved>({
   onSaved: () => void;
   onCancel?: () => void;
 }): ReactElement {
-  const element = useRef<HTMLFormElement>(null);
   const saving = useChange(save, t('Done', '완료했어요'));
   const submit = form.onSubmit(
     (values) => saving.mutate(schema.parse(values), { onSuccess: onSaved }),
-    () =>
+    (_errors, _values, event) =>
       requestAnimationFrame(() =>
-        element.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus(),
+        (event?.target as HTMLFormElement).querySelector<HTMLElement>('[aria-invalid=true]')?.focus(),
       ),
   );
   return (
-    <form noValidate ref={element} onSubmit={submit}>
+    <form noValidate onSubmit={submit}>
       <SimpleGrid cols={{ base: 1, md: preview ? 2 : 1 }} spacing="xl">
         <Stack>{children(form)}</Stack>
         {preview && (

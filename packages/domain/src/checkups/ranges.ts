@@ -14,7 +14,7 @@ const rangeSchema = z
       [clinicUnder, low, high, clinicFrom]
         .filter((value) => value !== undefined)
         .every((value, index, all) => value >= (all[index - 1] ?? 0)),
-    'The limits must rise from left to right',
+    'The limits must rise from the first to the last',
   );
 export type Range = z.infer<typeof rangeSchema>;
 

@@ -7,7 +7,7 @@ import {
   type Range,
   type RangeTable,
 } from '@campus/domain/checkups';
-import { Button, Fieldset, Text } from '@mantine/core';
+import { Button, Fieldset } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { said, t } from '@/platform/i18n';
@@ -50,7 +50,7 @@ const RangeEditor = ({
                 <NumberField
                   key={limit}
                   label={limits[limit]}
-                  error={form.errors[`${sex}.${limit}`]}
+                  error={form.errors[`${sex}.${limit}`] ?? (limit === 'clinicUnder' && form.errors[sex])}
                   value={form.values[sex][limit]}
                   onChange={(value) =>
                     form.setFieldValue(sex, {
@@ -61,11 +61,6 @@ const RangeEditor = ({
                 />
               ))}
             </Fields>
-            {form.errors[sex] && (
-              <Text size="sm" mt="xs" c="var(--risk)">
-                {form.errors[sex]}
-              </Text>
-            )}
           </Fieldset>
         ))}
         <Button variant="default" onClick={() => form.setValues(defaultRanges[code])}>
@@ -91,7 +86,6 @@ export default function RangesPage(): ReactElement {
           <>
             <DataTable
               rows={[...indicatorCodes]}
-
               columns={{
                 [t('Indicator', '항목')]: nameOf,
                 [sexes.female]: (code) => describe(ranges[code].female),

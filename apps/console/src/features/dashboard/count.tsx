@@ -26,7 +26,7 @@ export const useDashboard = (): UseQueryResult<Dashboard> =>
 export function CountedAt({ instant, query }: { instant: number; query: UseQueryResult }): ReactElement {
   const hasFailed = query.isError && !query.isFetching;
   return (
-    <Group justify="space-between" gap={0} my={-8}>
+    <Group justify="space-between" gap={0} my="-4px">
       <Text role="status" flex="1 1 10rem" c={hasFailed ? 'var(--risk)' : 'dimmed'} size="sm">
         {t(`Counted ${formatMoment(instant)}`, `${formatMoment(instant)} 기준`)}
         {query.isFetching && t(' · Counting again…', ' · 새로 집계하는 중…')}

@@ -1,15 +1,23 @@
+import { listCatalogue } from '@campus/contract/coupons';
 import { listAudit, listStaff } from '@campus/contract/staff';
 import { Button } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { useRoute } from '@/platform/api';
-import { t } from '@/platform/i18n';
-import { DataTable, Loaded, momentCell, Page } from '@/ui';
+import { said, t } from '@/platform/i18n';
+import { DataTable, Loaded, momentCell, Page, type Cell } from '@/ui';
 import { actionNames, detailText } from './audit-words';
+
+/** As long as an account's id. A longer one is cut, and is still found by all of it. */
+const ID_SHOWN = 16;
+
+const idCell = (id: string): Cell =>
+  id.length > ID_SHOWN ? { value: id, show: () => <span title={id}>{id.slice(0, ID_SHOWN)}…</span> } : id;
 
 export default function AuditPage(): ReactElement {
   const [before, setBefore] = useState<string>();
   const query = useRoute(listAudit, { query: { before } });
   const addresses = new Map(useRoute(listStaff).data?.staff.map(({ id, email }) => [id, email]));
+  const items = new Map(useRoute(listCatalogue).data?.coupons.map(({ id, item }) => [id, said(item)]));
   const hasOlder = query.data?.entries.length === 200;
   const actions = (hasOlder || before) && (
     <>
@@ -43,7 +51,8 @@ export default function AuditPage(): ReactElement {
               [t('When', '시각')]: (entry) => momentCell(entry.at),
               [t('Who', '담당자')]: (entry) => entry.staff || t('Command line', '명령줄'),
               [t('What', '작업')]: (entry) => actionNames[entry.action] ?? entry.action,
-              [t('Subject', '대상')]: (entry) => addresses.get(entry.subject) ?? entry.subject,
+              [t('Subject', '대상')]: ({ subject }) =>
+                addresses.get(subject) ?? items.get(subject) ?? idCell(subject),
               [t('Detail', '내용')]: (entry) => detailText(entry.detail),
             }}
           />
