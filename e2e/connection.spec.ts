@@ -113,3 +113,24 @@ test('a new student on a small phone loses nothing to a failing connection', asy
   await press(page, 'Sign out');
   await sees(page, 'Some edits are not sent yet');
 });
+
+test.describe(() => {
+  test.use({ demoOptions: { empty: true } });
+
+  test('a screen that failed to download opens later, and declining the AI needs no connection', async ({
+    signedIn,
+  }) => {
+    const page = await signedIn(undefined, { serviceWorkers: 'block' });
+    await page.route('**/health-*.js', (route) => route.abort());
+    await press(page, 'Health');
+    await sees(page, 'It has not been downloaded yet');
+    await page.unrouteAll();
+    await Promise.all([page.waitForEvent('load'), press(page, 'Try again')]);
+    await press(page, 'Health');
+    await follow(page, 'Recommendations');
+    await press(page, 'Get recommendations');
+    await page.route('**/api/**', (route) => route.abort());
+    await press(page, 'Use guidelines only');
+    await sees(page, 'Guideline-based');
+  });
+});

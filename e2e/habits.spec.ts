@@ -52,7 +52,7 @@ test('offline: a plan item is ticked, a dose is taken, and the rules recommend',
   await sees(page, '1 of 7 done');
   await press(page, 'Weekly plan');
   await press(page, 'Next week');
-  await press(page, 'Copy last week');
+  await press(page, 'Copy your last plan');
   await sees(page, '0 of 7 done');
 
   await page.goto('/medications');

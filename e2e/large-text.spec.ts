@@ -41,9 +41,9 @@ test('a staff member keeps three medications and a plan, in Korean at 200% text'
   await expect(page.getByRole('radio', { name: '복용', checked: true })).toHaveCount(3);
   await expect(button(page, '6 포인트')).toBeVisible();
 
-  await campus.nextDay(7);
+  await campus.nextDay(14);
   await page.reload();
-  await press(page, '지난주 계획 이어 가기');
+  await press(page, '지난 계획 이어 가기');
   await page.getByRole('checkbox', { name: '점심 먹고 걷기' }).click();
   await sees(page, '7번 중 1번 완료');
   await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);

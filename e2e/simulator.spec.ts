@@ -66,10 +66,10 @@ test("a cafeteria's menu reaches a diet record, which opens in the simulator", a
   const page = await signedIn();
   await press(page, 'Records');
   await choose(page, 'Diet');
-  await press(page, 'Add diet');
+  await press(page, 'Add a meal');
   await pick(page, 'Add a food', 'nroth hall', /^North Hall bowl.*estimate/);
   await press(page, 'Save');
-  await press(page, 'Add diet');
+  await press(page, 'Add a meal');
   await press(page, /Log this again$/);
   await expect(page.getByTestId('record')).toHaveCount(2);
   await page

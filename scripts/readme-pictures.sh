@@ -1,7 +1,8 @@
 #!/bin/sh
-# Makes the README's picture from the screenshots of `npm run test:e2e`. Needs ImageMagick.
+# Makes the README's picture from the demo. Needs Chromium and ImageMagick.
 set -e
-cd "$(dirname "$0")/../.cache/screens"
-montage en-filled-home-light-390.png en-filled-checkups-indicators-GLU-light-390.png \
-  en-filled-comparison-light-390.png en-filled-missions-walk-light-390.png \
-  -tile 4x -geometry +8+8 -background none -strip ../../docs/screens.png
+cd "$(dirname "$0")/.."
+npm run build -- app console
+node e2e/readme-pictures.ts
+montage .cache/readme/*.png -bordercolor '#E3DFD5' -border 2 -tile 4x -geometry 520x+12+0 -background none \
+  -depth 8 -strip docs/screens.png

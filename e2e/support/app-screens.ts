@@ -28,6 +28,7 @@ const give =
     await tap(/Choose a file|파일 선택/)(page);
     await (await chooser).setFiles(csvFile(text));
   };
+const closed: Step = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
 const sheet = (opener: RegExp) => steps(tap(opener), until('dialog'));
 const log = sheet(/Log a measure|기록하기/);
 export const save = tap(/^(Save|저장)$/);
@@ -92,7 +93,7 @@ export const RECORDS: Screen[] = [
   ['simulator-run', '', tap(/^(Run|실행)$/)],
   ['simulator-swap', '', sheet(/^(Compare|비교하기)$/)],
   ['simulator-comparison', '', tap(/→/)],
-  ['simulator-saved', '/simulator'],
+  ['simulator-saved', '/simulator', until('heading', /Saved runs|저장된 실행/)],
   [
     'attention',
     '/',
@@ -157,17 +158,11 @@ export const CAMPUS: Screen[] = [
   ['redeem', '', sheet(/Redeem:|교환:/)],
   ['coupon', '', steps(tap(/Redeem for|로 교환/), until('timer'))],
   ['coupon-mark-used', '', sheet(/Mark used|사용 완료로/)],
-  [
-    'coupon-used',
-    '',
-    steps(tap(/Yes, it is used|네, 사용했어요/), (page) =>
-      page.getByRole('dialog').waitFor({ state: 'detached' }),
-    ),
-  ],
+  ['coupon-used', '', steps(tap(/Yes, it is used|네, 사용했어요/), closed)],
 ];
 
 export const OFFLINE: Screen[] = [
-  ['home', '/', steps(log, type('70'), save)],
+  ['home', '/', steps(log, type('70'), save, closed)],
   ...plain('/coupons', '/missions/walk', '/checkups', '/settings/privacy'),
   ['unsent', '/settings', sheet(/^(Sign out|로그아웃)$/)],
 ];

@@ -55,6 +55,20 @@ const settle = (page: Page) =>
     for (let frame = 0; frame < 4; frame++) await new Promise(requestAnimationFrame);
   });
 
+/** Cards read their rows one after another, and the page is whole once it stops changing. */
+const untilStill = (page: Page) =>
+  page.evaluate(
+    (quiet) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, quiet);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, quiet);
+        }).observe(document.body, { childList: true, subtree: true });
+      }),
+    isMatrix ? 500 : 100,
+  );
+
 async function show(page: Page, { colorScheme, width, height, whole }: Look): Promise<void> {
   await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
   await page.setViewportSize({ width, height });
@@ -97,6 +111,7 @@ export async function visit(
       .waitFor({ state: 'attached' });
     await open?.(page);
     await expect(page.getByRole('progressbar', { name: /^(Loading|불러오는 중)$/ })).toHaveCount(0);
+    await untilStill(page);
     for (const look of LOOKS) {
       if (look.fontSize) await setFontSize(page, look.fontSize);
       await show(page, look);

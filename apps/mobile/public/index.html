@@ -39,6 +39,9 @@
       html :is(input, textarea, nav button, [tabindex='0']:not([role], button)):focus-visible {
         outline-offset: -2px;
       }
+      [aria-invalid='true'] {
+        --focus: #b0261e;
+      }
       h1 {
         outline: none;
       }
@@ -46,6 +49,9 @@
         html {
           --focus: #7bd0a4;
           background: #121513;
+        }
+        [aria-invalid='true'] {
+          --focus: #ff9c92;
         }
       }
     </style>

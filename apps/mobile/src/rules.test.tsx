@@ -208,3 +208,13 @@ test("the week's review counts guideline minutes and compares averages", async (
   await sees('40 of the guideline’s 150 minutes');
   expect(await sees('0.6 below last week')).toBeTruthy();
 });
+
+test('the latest fasting sugar is held against the fasting one before it', async () => {
+  await member.receive(measurements, {
+    first: { type: 'glucose', value1: 98, context: 'fasting', takenAt: now - 2 * DAY },
+    meal: { type: 'glucose', value1: 150, context: 'postMeal', takenAt: now - DAY },
+    latest: { type: 'glucose', value1: 104, context: 'fasting', takenAt: now },
+  });
+  await show(<RecordsScreen />, { type: 'glucose' });
+  expect(await sees(/^Up 6 since/)).toBeTruthy();
+});

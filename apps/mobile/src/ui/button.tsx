@@ -2,14 +2,20 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { pressedStyle, radius, space, TAP_SIZE, useColors, type Color } from './theme';
+import { useTextScale } from './text-scale';
+import { LARGE_TEXT, pressedStyle, radius, space, TAP_SIZE, useColors, type Color } from './theme';
 
 const KINDS = {
   primary: { ink: 'onAction', fill: 'action' },
   secondary: { ink: 'action', fill: 'actionTint' },
+  quiet: { ink: 'muted', fill: 'sunken' },
   plain: { ink: 'action', fill: undefined },
+  onToast: { ink: 'actionTint', fill: undefined },
   danger: { ink: 'risk', fill: 'riskTint' },
 } satisfies Record<string, { ink: Color; fill: Color | undefined }>;
+
+/** In large text, a label of this many letters needs the button's whole width. */
+const LONG_LABEL = 16;
 
 export interface ButtonProps {
   label: string;
@@ -33,6 +39,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const colors = useColors();
   const { ink, fill } = KINDS[kind];
+  const isRoomy = useTextScale() < LARGE_TEXT;
   return (
     <Pressable
       role="button"
@@ -49,7 +56,7 @@ export function Button({
           alignItems: 'center',
           justifyContent: 'center',
           gap: space(2),
-          paddingHorizontal: space(fill ? 3 : 1),
+          paddingHorizontal: space(fill && (isRoomy || label.length < LONG_LABEL) ? 3 : 1),
           paddingVertical: space(2),
           borderRadius: radius.control,
           backgroundColor: fill && colors[fill],
@@ -60,7 +67,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && <Icon name={icon} color={ink} />
+        icon && isRoomy && <Icon name={icon} color={ink} />
       )}
       <Text color={ink} bold centered>
         {label}

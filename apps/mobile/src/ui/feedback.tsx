@@ -137,6 +137,8 @@ export const EmptyState = ({
         {text}
       </Text>
     ) : null}
-    {children ? <Stack style={{ maxWidth: '100%', paddingTop: space(2) }}>{children}</Stack> : null}
+    {children ? (
+      <Stack style={{ minWidth: 224, maxWidth: '100%', paddingTop: space(2) }}>{children}</Stack>
+    ) : null}
   </Stack>
 );

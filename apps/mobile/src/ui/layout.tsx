@@ -34,8 +34,8 @@ export const Row = ({
 );
 
 /** Fields side by side, which stack when there is no room. */
-export function Columns({ children }: { children: ReactNode[] }): ReactElement {
-  const flexBasis = 120 * useTextScale();
+export function Columns({ least = 120, children }: { least?: number; children: ReactNode[] }): ReactElement {
+  const flexBasis = least * useTextScale();
   return (
     <Row wrap gap={3} style={{ alignItems: 'flex-start' }}>
       {children.map((child, index) => (

@@ -54,21 +54,20 @@ export function ToastHost(): ReactElement {
           gap={4}
           style={{
             rowGap: 0,
+            alignContent: 'center',
             maxWidth: '100%',
             minHeight: TAP_SIZE,
             paddingHorizontal: space(4),
             paddingVertical: space(1),
             borderRadius: radius.control,
-            borderWidth: 1,
-            borderColor: colors.action,
-            backgroundColor: colors.actionTint,
+            backgroundColor: colors.text,
             pointerEvents: undo ? 'auto' : 'none',
           }}
         >
-          <Text>{shown.text}</Text>
+          <Text color="ground">{shown.text}</Text>
           {undo && (
             <Button
-              kind="plain"
+              kind="onToast"
               label={t('Undo', '되돌리기')}
               onPress={() => {
                 current.set(undefined);

@@ -56,13 +56,15 @@ export const Figure = ({
   value,
   unit,
   size = 'figure',
+  color,
 }: {
   value: string;
   unit?: string;
   size?: TextSize;
+  color?: Color;
 }): ReactElement => (
   <View accessible style={{ flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', flexShrink: 1 }}>
-    <Text size={size} bold>
+    <Text size={size} color={color} bold>
       {unit ? `${value} ` : value}
     </Text>
     {unit ? (

@@ -20,6 +20,8 @@ export const tones: Record<Tone, { ink: Color; tint: Color }> = {
 /** Steps of the 4 px grid. */
 export const space = (steps: number): number => steps * 4;
 export const radius = { card: 16, control: 12, round: 999 } as const;
+/** The font of React Native's text in a browser, for what is drawn without it. */
+export const WEB_FONT = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 export const TAP_SIZE = 44;
 /** From this text scale on, icons give their room to the words. */
 export const LARGE_TEXT = 1.5;

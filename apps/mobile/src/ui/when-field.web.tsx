@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { Labelled, useFieldStyle } from './text-field';
+import { space, WEB_FONT } from './theme';
 import type { WhenFieldProps } from './when-field';
 
 export function WhenField({ mode, value, onChange, ...labels }: WhenFieldProps): ReactElement {
@@ -17,7 +18,8 @@ export function WhenField({ mode, value, onChange, ...labels }: WhenFieldProps):
           width: '100%',
           boxSizing: 'border-box',
           borderStyle: 'solid',
-          fontFamily: 'system-ui',
+          fontFamily: WEB_FONT,
+          paddingRight: space(2),
         }}
       />
     </Labelled>

@@ -18,6 +18,7 @@ export function Contacts({ kinds }: { kinds: Contact['kind'][] }): ReactElement 
             icon={phone ? 'phone' : 'link'}
             title={name}
             detail={[phone ?? url, hours].filter(Boolean).join(' · ')}
+            opens={Boolean(open)}
             onPress={open}
           />
         );

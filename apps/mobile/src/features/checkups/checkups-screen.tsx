@@ -1,21 +1,19 @@
 import { checkups } from '@campus/contract/checkups';
-import { historyOf, shownIndicators } from '@campus/domain/checkups';
 import { yearOf } from '@campus/domain/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useConsent, usePreferences } from '@/features/accounts';
+import { useConsent } from '@/features/accounts';
 import { useOnline, useRows } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
 import { Button, Card, Columns, Confirm, EmptyState, IconButton, ListRow, Screen, Stack } from '@/ui';
 import { CheckupSheet } from './checkup-sheet';
-import { IndicatorRow } from './lens';
 import { LinkFailure, useLinking } from './linking';
 import { Overview } from './overview';
+import { TrendsCard } from './trends-card';
 
 export default function CheckupsScreen(): ReactElement {
   const { data: rows, isLoading } = useRows(checkups);
   const all = rows.map(({ data }) => data);
-  const codes = shownIndicators(usePreferences().hideWeightAndDiet);
   const consent = useConsent('checkupLinking');
   const linking = useLinking();
   const online = useOnline();
@@ -73,12 +71,7 @@ export default function CheckupsScreen(): ReactElement {
       <Overview checkups={all} />
       {all.length > 0 && (
         <>
-          <Card title={t('Trends', '항목별 추이')}>
-            {codes.map((code) => {
-              const [latest, before] = historyOf(all, code).reverse();
-              return latest && <IndicatorRow key={code} code={code} latest={latest} before={before} />;
-            })}
-          </Card>
+          <TrendsCard checkups={all} />
           <Card title={t('By year', '연도별')}>
             {[...rows].reverse().map(({ id, data }) => (
               <Stack key={id} testID="checkup">

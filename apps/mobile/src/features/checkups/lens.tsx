@@ -12,11 +12,11 @@ import {
   type Observed,
 } from '@campus/domain/checkups';
 import { yearOf } from '@campus/domain/time';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { usePreferences, useProfile } from '@/features/accounts';
 import { useRow, useRows, type Live } from '@/platform/data';
 import { formatNumber, said, t } from '@/platform/i18n';
-import { Badge, Figure, ListRow, Stack } from '@/ui';
+import { Badge, Figure, LARGE_TEXT, ListRow, Stack, useTextScale } from '@/ui';
 
 export const useLens = (): Lens => ({
   ranges: useRow(referenceRanges, RANGES_ID).data ?? defaultRanges,
@@ -81,20 +81,28 @@ export function IndicatorRow({
   code,
   latest,
   before,
+  children,
 }: {
   code: IndicatorCode;
   latest: Observed;
   before?: Observed;
+  /** Shown before the value. */
+  children?: ReactNode;
 }): ReactElement {
   const lens = useLens();
   const flag = flagText(lens, code, latest);
+  const isLarge = useTextScale() >= LARGE_TEXT;
   return (
     <ListRow
       title={nameOf(code, latest.fastingUnknown)}
       detail={changeText(lens, code, latest, before)}
       href={`/checkups/indicators/${code}`}
     >
-      <Stack gap={0} style={{ alignItems: 'flex-end', maxWidth: '100%' }}>
+      {children}
+      <Stack
+        gap={0}
+        style={{ alignItems: isLarge ? 'flex-start' : 'flex-end', minWidth: 84, maxWidth: '100%' }}
+      >
         <Figure
           size="heading"
           value={formatNumber(shownValue(lens, code, latest.value), 2)}

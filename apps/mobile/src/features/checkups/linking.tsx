@@ -4,7 +4,7 @@ import type { Arrival } from '@campus/contract/outside';
 import { useState, type ReactElement } from 'react';
 import type { Action } from '@/platform/action';
 import { useServerAction } from '@/platform/data';
-import { t } from '@/platform/i18n';
+import { counted, t } from '@/platform/i18n';
 import { leaveFor, onPhone } from '@/platform/outside';
 import { Button, Notice, toast } from '@/ui';
 import { CheckupSheet } from './checkup-sheet';
@@ -20,7 +20,9 @@ export function useLinking(onLinked?: () => void): Action<[arrival?: Arrival | n
       toast(
         found === 0
           ? t('The provider has no checkups for you', '연동할 검진 기록이 없어요')
-          : t(`Found ${found}, of which ${added} new`, `${found}건 중 ${added}건을 새로 가져왔어요`),
+          : added === 0
+            ? t('Your checkups are up to date', '새로 가져올 검진 기록이 없어요')
+            : counted(added, 'checkup added', 'checkups added', '건의 검진 기록을 가져왔어요'),
       );
       onLinked?.();
     },

@@ -75,7 +75,7 @@ export default function CouponScreen(): ReactElement {
               <Text testID="coupon-code" size="title" selectable centered style={{ letterSpacing: 2 }}>
                 {spacedCode(coupon.code)}
               </Text>
-              <Text role="timer">
+              <Text role="timer" centered>
                 {t(
                   `Expires in ${countdown(coupon.expiresAt - now)}`,
                   `${countdown(coupon.expiresAt - now)} 남음`,

@@ -5,13 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { BalanceFigure } from '@/features/points';
 import { newId, useApi, useBalance, useNow, useRows, useStore, useSync } from '@/platform/data';
 import { formatDays, formatNumber, formatPoints, formatWhen, said, t } from '@/platform/i18n';
-import { Badge, Button, Card, Confirm, EmptyState, ListRow, Screen } from '@/ui';
+import { Badge, Button, Caption, Card, Confirm, EmptyState, ListRow, Screen } from '@/ui';
 import { statusAt, statusNames } from './status';
 
 const PAST_SHOWN = 20;
 
 const until = (expiry: number): string =>
   t(`until ${formatWhen(expiry, 'moment')}`, `${formatWhen(expiry, 'moment')}까지`);
+
+const leftAfter = (points: number): string =>
+  points < 0
+    ? t(`You need ${formatPoints(-points)} more.`, `${formatPoints(-points)}가 더 필요해요.`)
+    : t(`You will have ${formatPoints(points)} left.`, `교환하면 ${formatPoints(points)}가 남아요.`);
 
 export default function CouponsScreen(): ReactElement {
   const [api, store, now] = [useApi(), useStore(), useNow()];
@@ -94,7 +99,7 @@ export default function CouponsScreen(): ReactElement {
             ].join(' · ')}
           >
             <Button
-              kind="secondary"
+              kind={cost <= balance && stock > 0 ? 'secondary' : 'quiet'}
               label={label}
               name={`${label}: ${said(item)}`}
               disabled={!online}
@@ -139,7 +144,9 @@ export default function CouponsScreen(): ReactElement {
               '응답을 받지 못했어요. 다시 시도해도 두 번 차감되지 않아요.',
             ),
           }}
-        />
+        >
+          <Caption>{leftAfter(balance - chosen.data.cost)}</Caption>
+        </Confirm>
       )}
     </Screen>
   );

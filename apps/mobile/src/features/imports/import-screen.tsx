@@ -106,6 +106,7 @@ export default function ImportScreen(): ReactElement {
             />
           ) : (
             <Button
+              kind={step && 'question' in step ? 'plain' : 'primary'}
               icon="fileUp"
               label={t('Choose a file', '파일 선택')}
               disabled={!online || busy}

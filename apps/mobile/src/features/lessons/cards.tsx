@@ -11,13 +11,13 @@ import { Badge, Button, Card, ListRow, Text } from '@/ui';
 export function useLessons(): { all: Row<Lesson>[]; done: Set<string>; isLoading: boolean } {
   const { hideWeightAndDiet } = usePreferences();
   const { data, isLoading } = useRows(lessons);
-  const done = new Set(useRows(lessonCompletions).data.map(({ id }) => id));
+  const completions = useRows(lessonCompletions);
   return {
     all: data.filter(
       (row) => !hideWeightAndDiet || row.data.interestGroups.some((group) => group !== 'weight'),
     ),
-    done,
-    isLoading,
+    done: new Set(completions.data.map(({ id }) => id)),
+    isLoading: isLoading || completions.isLoading,
   };
 }
 

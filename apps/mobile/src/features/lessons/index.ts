@@ -1,1 +1,1 @@
-export { LessonOfTheDay, LessonsCard } from './cards';
+export { LessonOfTheDay, LessonsCard, useLessons } from './cards';

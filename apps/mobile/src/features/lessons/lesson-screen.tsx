@@ -130,7 +130,7 @@ export default function LessonScreen(): ReactElement {
       ) : (
         <EmptyState icon="bookOpen" title={t('This lesson is not available', '볼 수 없는 학습이에요')} />
       )}
-      {lesson && answering && (
+      {lesson && answering && !completion && (
         <ActivitySheet id={id} activity={lesson.activity} onClose={() => setAnswering(false)} />
       )}
     </Screen>

@@ -6,6 +6,7 @@ import {
   type Mission,
   type MissionPhase,
 } from '@campus/domain/missions';
+import { addDays, type IsoDate } from '@campus/domain/time';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useCampusDay, usePreferences } from '@/features/accounts';
@@ -64,6 +65,9 @@ export function MissionRow(listed: Listed): ReactElement {
         href={{ pathname: '/missions/[id]', params: { id } }}
       >
         {phase === 'active' && own?.metToday && <Badge tone="good" label={t('Done today', '오늘 완료')} />}
+        {phase === 'closed' && own && own.pointsSoFar > 0 && (
+          <Badge tone="good" label={`+${own.pointsSoFar}`} />
+        )}
       </ListRow>
       {own && <ProgressBar label={title} percent={own.percent} />}
       {phase === 'active' && own && !own.metToday && (
@@ -87,10 +91,11 @@ function MissionList({
 }: {
   title: string;
   empty: string;
-  keep: (listed: Listed) => boolean;
+  keep: (listed: Listed, today: IsoDate) => boolean;
 }): ReactElement {
   const { data, isLoading } = useMissions();
-  const shown = data.filter((listed) => listed.phase !== 'closed' && keep(listed)).reverse();
+  const today = useCampusDay();
+  const shown = data.filter((listed) => keep(listed, today)).reverse();
   return (
     <Card
       title={title}
@@ -110,6 +115,9 @@ function MissionList({
   );
 }
 
+/** How long a closed mission stays on Home, with what it paid. */
+const RESULT_DAYS = 3;
+
 export const JoinedMissions = (): ReactElement => (
   <MissionList
     title={t('Your missions', '내 미션')}
@@ -117,7 +125,9 @@ export const JoinedMissions = (): ReactElement => (
       'No missions yet – join one with the rest of campus.',
       '아직 참여한 미션이 없어요. 캠퍼스 사람들과 함께 시작해 보세요.',
     )}
-    keep={({ checkIns }) => checkIns !== undefined}
+    keep={({ checkIns, mission }, today) =>
+      checkIns !== undefined && today <= addDays(mission.endDate, RESULT_DAYS)
+    }
   />
 );
 
@@ -128,6 +138,6 @@ export const MissionsCard = (): ReactElement => (
       'No mission is running. New ones will show here.',
       '진행 중인 미션이 없어요. 새 미션이 여기에 표시돼요.',
     )}
-    keep={() => true}
+    keep={({ phase }) => phase !== 'closed'}
   />
 );

@@ -1,1 +1,1 @@
-export { JoinedMissions, MissionsCard } from './cards';
+export { JoinedMissions, MissionsCard, useMissions } from './cards';

@@ -44,12 +44,16 @@ function MissionDetail(listed: Listed): ReactElement {
       : paid
         ? t(`You received ${soFar}.`, `${soFar}를 받았어요.`)
         : t(`${soFar} will be paid shortly.`, `곧 ${soFar}가 지급돼요.`);
+  const checkInLabel = own.metToday
+    ? t('Done today. Change the total', '오늘 완료. 합계 고치기')
+    : t('Check in', '체크인');
   const footer = phase !== 'closed' && (
     <>
       <Failure text={checkIns ? undefined : joining.error} />
       {checkIns ? (
         <Button
-          label={phase === 'active' ? t('Check in', '체크인') : t('You have joined', '참여 신청 완료')}
+          kind={own.metToday ? 'secondary' : 'primary'}
+          label={phase === 'active' ? checkInLabel : t('You have joined', '참여 신청 완료')}
           disabled={!online || phase !== 'active'}
           onPress={() => setChecking(true)}
         />

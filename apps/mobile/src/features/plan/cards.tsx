@@ -7,14 +7,14 @@ import { useRow, useStore, useToday } from '@/platform/data';
 import { formatWhen, t } from '@/platform/i18n';
 import { attempt, Button, Caption, Card, Checkbox, space, Stack, Text, toast } from '@/ui';
 import { EVERY_DAY } from '@/ui/weekday-field';
-import { setTick, useCopyOfLastWeek, useWeek } from './week';
+import { setTick, useCopyOfLastPlan, useWeek } from './week';
 
 export function TodayCard(): ReactElement {
   const store = useStore();
   const today = useToday();
   const day = weekdayOf(today);
   const { items, ticks, isLoading } = useWeek(weekStartOf(today));
-  const copy = useCopyOfLastWeek(weekStartOf(today));
+  const copy = useCopyOfLastPlan(weekStartOf(today));
   const due = items.filter(({ data }) => data.days.includes(day));
   return (
     <Card
@@ -44,11 +44,7 @@ export function TodayCard(): ReactElement {
       )}
       {items.length === 0 && copy && (
         <Stack style={{ paddingTop: space(2) }}>
-          <Button
-            kind="secondary"
-            label={t('Keep last week’s plan', '지난주 계획 이어 가기')}
-            onPress={copy}
-          />
+          <Button kind="secondary" label={t('Keep your last plan', '지난 계획 이어 가기')} onPress={copy} />
         </Stack>
       )}
     </Card>

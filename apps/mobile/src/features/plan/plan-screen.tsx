@@ -28,7 +28,7 @@ import {
 } from '@/ui';
 import { EVERY_DAY, weekdayName } from '@/ui/weekday-field';
 import { ItemSheet } from './item-sheet';
-import { setTick, useCopyOfLastWeek, useWeek } from './week';
+import { setTick, useCopyOfLastPlan, useWeek } from './week';
 
 /** Seven targets of 44 px, and the margins. */
 const GRID_WIDTH = 356;
@@ -110,7 +110,7 @@ export default function PlanScreen(): ReactElement {
   const [offset, setOffset] = useState(0);
   const weekStart = addDays(weekStartOf(useToday()), 7 * offset);
   const { items, ticks, isLoading } = useWeek(weekStart);
-  const copy = useCopyOfLastWeek(weekStart);
+  const copy = useCopyOfLastPlan(weekStart);
   const [sheet, setSheet] = useState<{ editing?: Stored<PlanItem> }>();
   const { done, scheduled, percent } = completionOf(items, ticks);
 
@@ -157,7 +157,7 @@ export default function PlanScreen(): ReactElement {
           />
         )}
         {copy && offset >= 0 && (
-          <Button kind="secondary" label={t('Copy last week', '지난주 계획 복사')} onPress={copy} />
+          <Button kind="secondary" label={t('Copy your last plan', '지난 계획 복사')} onPress={copy} />
         )}
       </Card>
       {items.map((item) => (

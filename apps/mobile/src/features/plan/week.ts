@@ -24,12 +24,22 @@ export function useWeek(weekStart: IsoDate): Week & { isLoading: boolean } {
   return { items: data?.items ?? [], ticks: data?.ticks ?? new Set(), isLoading };
 }
 
-/** Copies the items of the week before that this one lacks. Undefined when there are none. */
-export function useCopyOfLastWeek(weekStart: IsoDate): (() => void) | undefined {
+/** The items of the latest week before this one that has any, so that a plan outlasts a holiday. */
+async function readLastPlan(store: LocalStore, weekStart: IsoDate): Promise<Row<PlanItem>[]> {
+  const to = dayNumber(weekStart);
+  const [last] = await store.list(planItems, { to, order: 'desc', limit: 1 });
+  return last ? store.list(planItems, { from: dayNumber(last.data.weekStart), to }) : [];
+}
+
+/** Copies the items of the last plan that this week lacks. Undefined when there are none. */
+export function useCopyOfLastPlan(weekStart: IsoDate): (() => void) | undefined {
   const store = useStore();
   const { items, isLoading } = useWeek(weekStart);
-  const copies = useWeek(addDays(weekStart, -7))
-    .items.map(({ data }) => ({ id: planItemId(weekStart, data.text), data: { ...data, weekStart } }))
+  const { data: last = [] } = useStoreQuery(['last-plan', weekStart], [planItems], (local) =>
+    readLastPlan(local, weekStart),
+  );
+  const copies = last
+    .map(({ data }) => ({ id: planItemId(weekStart, data.text), data: { ...data, weekStart } }))
     .filter((copy) => !items.some(({ id, data }) => data.text === copy.data.text || id === copy.id));
   return isLoading || copies.length === 0 ? undefined : () => attempt(store.write(planItems, copies));
 }

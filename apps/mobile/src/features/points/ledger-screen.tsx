@@ -8,6 +8,15 @@ import { Button, Caption, Card, EmptyState, ListRow, Screen, space, Text } from 
 import { LongList } from '@/ui/long-list';
 import { BalanceFigure } from './balance';
 
+const ICONS = {
+  record: 'chartLine',
+  lesson: 'bookOpen',
+  mission: 'flag',
+  redeem: 'ticket',
+  refund: 'ticket',
+  adjustment: 'coins',
+} as const;
+
 function EntryRow({ entry: { reason, label, delta, createdAt } }: { entry: LedgerEntry }): ReactElement {
   const kind = {
     record: t('Record', '기록'),
@@ -19,7 +28,12 @@ function EntryRow({ entry: { reason, label, delta, createdAt } }: { entry: Ledge
   }[reason];
   return (
     <Card testID="ledger-entry" style={{ paddingVertical: space(2) }}>
-      <ListRow title={label ? `${kind}: ${said(label)}` : kind} detail={formatWhen(createdAt, 'fullMoment')}>
+      <ListRow
+        icon={ICONS[reason]}
+        color={reason === 'record' ? 'muted' : 'action'}
+        title={label ? `${kind}: ${said(label)}` : kind}
+        detail={formatWhen(createdAt, 'fullMoment')}
+      >
         <Text
           bold
           color={delta > 0 ? 'action' : 'text'}

@@ -21,10 +21,13 @@ import {
   ListRow,
   Notice,
   ProgressBar,
+  radius,
   Screen,
+  space,
   Stack,
   Text,
   tones,
+  useColors,
 } from '@/ui';
 import { LevelBadge, useResponses } from '.';
 
@@ -39,6 +42,7 @@ function changeText(latest: Response, before: Response | undefined): string | un
 
 function CategoryCard({ latest, before }: { latest: Response; before: Response | undefined }): ReactElement {
   const { category, score, level } = latest;
+  const { ground } = useColors();
   const name = said(categoryNames[category]);
   const shown = shownIndicators(usePreferences().hideWeightAndDiet);
   const flags = flaggedIndicators(useCheckups().data, useLens()).filter(
@@ -63,9 +67,13 @@ function CategoryCard({ latest, before }: { latest: Response; before: Response |
         <Text bold>{t('Where you can gain most', '가장 크게 나아질 수 있는 부분')}</Text>
       )}
       {costliest.map(({ item, answer }) => (
-        <Stack key={item.id} gap={0}>
-          <Caption>{`${said(item.question)} – ${said(answer)}`}</Caption>
+        <Stack
+          key={item.id}
+          gap={1}
+          style={{ padding: space(3), borderRadius: radius.control, backgroundColor: ground }}
+        >
           <Text>{said(item.advice)}</Text>
+          <Caption>{`${said(item.question)} – ${said(answer)}`}</Caption>
         </Stack>
       ))}
       {flags.length > 0 && <Text bold>{t('Checkup results that bear on this', '관련된 검진 결과')}</Text>}

@@ -1,5 +1,5 @@
 import { errorCode, UNREACHABLE } from '@campus/contract';
-import { OWN_ROW_ID } from '@campus/contract/accounts';
+import { OWN_ROW_ID, withdrawConsent } from '@campus/contract/accounts';
 import { getRecommendations, recommendations, type Advice } from '@campus/contract/recommendations';
 import { measurements } from '@campus/contract/records';
 import { recommendByRules } from '@campus/domain/recommendation-rules';
@@ -15,11 +15,16 @@ import { language, t } from '@/platform/i18n';
 
 type Shown = Pick<Advice, 'items' | 'createdAt' | 'shared' | 'refreshedDay'>;
 
+interface Request {
+  refresh?: boolean;
+  declinesAi?: boolean;
+}
+
 /** The server's list or, when the server is out of reach, the same rules run on this device. */
 export function useAdvice(): {
   advice: Shown | undefined;
   isLoading: boolean;
-  getting: Action<[refresh: boolean]>;
+  getting: Action<[Request]>;
 } {
   const store = useStore();
   const stored = useRow(recommendations, OWN_ROW_ID);
@@ -36,11 +41,12 @@ export function useAdvice(): {
   };
   const { online, syncNow } = useSync();
   const getting = useServerAction(
-    async (api, refresh: boolean) => {
+    async (api, { refresh = false, declinesAi }: Request) => {
       if (!online) return setWorkedOutAt(store.now());
       // The answers that were just given must be there first.
       await syncNow();
       try {
+        if (declinesAi) await api(withdrawConsent, { params: { kind: 'outsideAi' } });
         await api(getRecommendations, { body: { language: language.get(), refresh } });
         setWorkedOutAt(undefined);
       } catch (error) {

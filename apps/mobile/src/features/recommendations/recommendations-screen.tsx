@@ -1,4 +1,3 @@
-import { withdrawConsent } from '@campus/contract/accounts';
 import { indicators } from '@campus/domain/checkups';
 import { categories, categoryNames, levelNames } from '@campus/domain/questionnaires';
 import type { Recommendation, SharedFacts } from '@campus/domain/recommendations';
@@ -7,7 +6,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useCampusDay, useConsent, usePublicCampus } from '@/features/accounts';
 import { AddToPlanButton } from '@/features/plan';
 import { useAction } from '@/platform/action';
-import { useApi, useOnline } from '@/platform/data';
+import { useOnline } from '@/platform/data';
 import { formatWhen, said, t } from '@/platform/i18n';
 import {
   Badge,
@@ -71,19 +70,22 @@ function SharedCard({ shared }: { shared: SharedFacts | undefined }): ReactEleme
 }
 
 export default function RecommendationsScreen(): ReactElement {
-  const api = useApi();
   const { advice, isLoading, getting } = useAdvice();
   const consent = useConsent('outsideAi');
   const hasAi = usePublicCampus()?.hasAi;
   const online = useOnline();
   const isSpent = advice?.refreshedDay === useCampusDay();
   const [asking, setAsking] = useState(false);
-  const get = (): void => (hasAi && online && !consent.answered ? setAsking(true) : getting.run(false));
-  const answering = useAction(async (agrees: boolean) => {
-    await (agrees ? consent.give() : api(withdrawConsent, { params: { kind: 'outsideAi' } }));
+  const get = (): void => (hasAi && online && !consent.answered ? setAsking(true) : getting.run({}));
+  const agreeing = useAction(async () => {
+    await consent.give();
     setAsking(false);
-    getting.run(false);
+    getting.run({});
   });
+  const decline = (): void => {
+    setAsking(false);
+    getting.run({ declinesAi: true });
+  };
   const isWanted = useLocalSearchParams().get !== undefined && !consent.isLoading;
   const getOnArrival = useEffectEvent(get);
   useEffect(() => {
@@ -111,7 +113,7 @@ export default function RecommendationsScreen(): ReactElement {
               kind="plain"
               label={isSpent ? t('Refresh tomorrow', '내일 새로 받기 가능') : t('Refresh', '새로 받기')}
               disabled={isSpent || !online}
-              onPress={() => getting.run(true)}
+              onPress={() => getting.run({ refresh: true })}
             />
           </Row>
           {advice.items.map((item, index) => (
@@ -141,16 +143,17 @@ export default function RecommendationsScreen(): ReactElement {
           onClose={() => setAsking(false)}
           footer={
             <>
-              <Failure text={answering.error} />
+              <Failure text={agreeing.error} />
               <Button
                 label={t('Agree and use the AI', '동의하고 AI 사용')}
-                busy={answering.busy}
-                onPress={() => answering.run(true)}
+                busy={agreeing.busy}
+                onPress={agreeing.run}
               />
               <Button
                 kind="secondary"
                 label={t('Use guidelines only', '지침 기반으로만 받기')}
-                onPress={() => answering.run(false)}
+                disabled={agreeing.busy}
+                onPress={decline}
               />
             </>
           }

@@ -11,6 +11,9 @@ import { contextNames, statusNames, typeNames } from './describe';
 import { daySpan, RANGES, readTotals, startsOf } from './totals';
 import { unitOf } from './typed-record';
 
+/** The axis reaches this share either side of a reading, so that a small change looks small. */
+const LEAST_SWING = 0.02;
+
 const linesOf = (
   type: MeasurementType,
 ): { quantity: Quantity; name: string; dashed?: boolean; color?: Color }[] =>
@@ -71,6 +74,7 @@ export function RecordChart({
       }),
     }))
     .filter(({ points }) => points.length > 0);
+  const first = series[0]?.points[0]?.y ?? 0;
   const what = isReading
     ? days === 1
       ? t('Daily average', '하루 평균')
@@ -101,7 +105,7 @@ export function RecordChart({
           <Chart
             title={`${typeNames()[type]}: ${what}`}
             series={series}
-            include={isReading ? [] : [0, 3]}
+            include={isReading ? [first * (1 - LEAST_SWING), first * (1 + LEAST_SWING)] : [0, 3]}
             formatY={(y) => formatNumber(y, 1) + suffix}
             x={{
               from: dayNumber(starts[0] ?? last),

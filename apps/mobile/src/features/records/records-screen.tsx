@@ -14,6 +14,7 @@ import {
   Chips,
   EmptyState,
   IconButton,
+  LARGE_TEXT,
   ListRow,
   Row,
   Screen,
@@ -21,12 +22,17 @@ import {
   Stack,
   Text,
   removeWithUndo,
+  useTextScale,
 } from '@/ui';
 import { LongList } from '@/ui/long-list';
 import { SwipeRow } from '@/ui/swipe-row';
 import { describeRecord, typeIcons, typeNames, typeOptions } from './describe';
+import { Latest } from './latest';
 import { RecordChart } from './record-chart';
 import RecordSheet from './record-sheet';
+
+/** How far back the latest reading looks for one of its kind. */
+const COMPARED_AMONG = 20;
 
 const RecordRow = memo(function RecordRow({
   row,
@@ -39,11 +45,12 @@ const RecordRow = memo(function RecordRow({
   const edit = (): void => onEdit(row);
   const store = useStore();
   const { title, kind } = describeRecord(data, usePreferences());
+  const isLarge = useTextScale() >= LARGE_TEXT;
   const remove = (): void => removeWithUndo(store, measurements, { id, data });
   return (
     <SwipeRow onEdit={edit} onDelete={remove}>
-      <Row gap={0} testID="record">
-        <Stack gap={0} grow>
+      <Row wrap gap={0} testID="record" style={{ justifyContent: 'flex-end' }}>
+        <Stack gap={0} style={isLarge ? { width: '100%' } : { flex: 1 }}>
           <Text bold>{title}</Text>
           <Caption>{[formatWhen(data.takenAt, 'fullMoment'), kind].filter(Boolean).join(' · ')}</Caption>
           {data.note ? (
@@ -81,7 +88,6 @@ function RecordList({
   type: MeasurementType;
   onEdit: (row: Stored<Measurement>) => void;
 }): ReactElement {
-  const units = usePreferences();
   const { data: rows, isLoading, more } = useGrowingRows(measurements, type);
   const latest = rows[0]?.data;
   const header = isLoading ? (
@@ -90,21 +96,7 @@ function RecordList({
     <Card>
       {latest ? (
         <>
-          <Stack gap={0}>
-            <Caption>
-              {t(
-                `Latest, ${formatWhen(latest.takenAt, 'moment')}`,
-                `최근 기록, ${formatWhen(latest.takenAt, 'moment')}`,
-              )}
-            </Caption>
-            <Text
-              size={type === 'diet' || type === 'medication' ? 'heading' : 'title'}
-              color={type}
-              numberOfLines={2}
-            >
-              {describeRecord(latest, units).title}
-            </Text>
-          </Stack>
+          <Latest record={latest} earlier={rows.slice(1, COMPARED_AMONG).map(({ data }) => data)} />
           <RecordChart
             type={type}
             footer={type === 'medication' ? (days) => <Adherence days={days} /> : undefined}
@@ -166,7 +158,7 @@ export default function RecordsScreen(): ReactElement {
       footer={
         <Button
           icon="plus"
-          label={t(`Add ${name.toLowerCase()}`, `${name} 추가`)}
+          label={t(`Add ${type === 'diet' ? 'a meal' : name.toLowerCase()}`, `${name} 추가`)}
           onPress={() => setSheet({})}
         />
       }

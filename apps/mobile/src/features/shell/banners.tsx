@@ -103,7 +103,7 @@ export function Banners(): ReactElement {
           icon="circleAlert"
           text={t(`Needs attention: ${refused} not saved`, `확인 필요: ${refused}건이 저장되지 않았어요`)}
         >
-          <Button kind="plain" label={t('Review', '확인')} onPress={() => router.push('/attention')} />
+          <Button kind="plain" label={t('Review', '확인')} onPress={() => router.navigate('/attention')} />
         </Banner>
       )}
     </View>

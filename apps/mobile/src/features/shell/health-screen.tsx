@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { CheckupsCard } from '@/features/checkups';
-import { QuestionnairesCard, useNextQuestionnaire } from '@/features/questionnaires';
+import { CheckupsCard, useCheckups } from '@/features/checkups';
+import { QuestionnairesCard, useNextQuestionnaire, useResponses } from '@/features/questionnaires';
 import { t } from '@/platform/i18n';
-import { Button, Card, ListRow, Screen } from '@/ui';
+import { Button, Card, LARGE_TEXT, ListRow, Screen, useTextScale } from '@/ui';
 
 export default function HealthScreen(): ReactElement {
   const next = useNextQuestionnaire();
+  const loading = [useCheckups(), useResponses()].some(({ isLoading }) => isLoading);
+  const softHyphen = useTextScale() < LARGE_TEXT ? '' : '\u00AD';
   return (
     <Screen
       title={t('Health', '건강')}
+      loading={loading}
       footer={
         next && (
           <Button
@@ -25,7 +28,7 @@ export default function HealthScreen(): ReactElement {
       <Card>
         <ListRow
           icon="sparkles"
-          title={t('Recommendations', '추천')}
+          title={t(`Recommen${softHyphen}dations`, '추천')}
           detail={t('What would help you most now', '지금 가장 도움이 되는 것')}
           href="/recommendations"
         />

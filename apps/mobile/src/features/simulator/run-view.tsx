@@ -62,7 +62,7 @@ export function RunView({ run }: { run: Run }): ReactElement {
                 ...line(first[curve]),
               },
               ...(second
-                ? [{ name: swappedIn, color: 'action', dashed: true, ...line(second[curve]) } as const]
+                ? [{ name: swappedIn, color: 'text', dashed: true, ...line(second[curve]) } as const]
                 : []),
             ]}
             x={{

@@ -1,6 +1,7 @@
 import { roundTicks, type Point } from '@campus/domain/charts';
+import { palettes, type Colors } from '@campus/domain/look';
 import { escapeHtml } from '@campus/domain/text';
-import { printColors } from '@/ui';
+import { WEB_FONT } from '@/ui';
 
 export const section = (title: string, ...parts: string[]): string =>
   parts.some(Boolean) ? `<section><h2>${escapeHtml(title)}</h2>${parts.join('')}</section>` : '';
@@ -32,7 +33,7 @@ export function lineChart(
   const text = (x: number, y: number, anchor: string, words: string): string =>
     `<text x="${x}" y="${y}" text-anchor="${anchor}">${escapeHtml(words)}</text>`;
   const marks = drawn.map(({ name, points }, index) => {
-    const stroke = `fill="none" stroke="${[printColors.action, printColors.glucose, printColors.muted][index]}" stroke-width="1.5" stroke-dasharray="${['', '5 3', '1 3'][index]}"`;
+    const stroke = `fill="none" stroke="var(--${['action', 'glucose', 'muted'][index]})" stroke-width="1.5" stroke-dasharray="${['', '5 3', '1 3'][index]}"`;
     const dots =
       points.length > 100
         ? ''
@@ -41,10 +42,15 @@ export function lineChart(
   });
   const grid = ticks.map(
     (tick) =>
-      `<path d="M40 ${down(tick)}H590" stroke="${printColors.line}"/>${text(34, down(tick) + 4, 'end', String(tick))}`,
+      `<path d="M40 ${down(tick)}H590" stroke="var(--line)"/>${text(34, down(tick) + 4, 'end', String(tick))}`,
   );
   return `<svg viewBox="0 0 600 152" role="img" aria-label="${escapeHtml(title)}" font-size="11">${grid.join('')}${marks.join('')}${text(40, 148, 'start', labelOf(from))}${text(590, 148, 'end', labelOf(to))}</svg>`;
 }
+
+const variables = (colors: Colors): string =>
+  `:root { ${Object.entries(colors)
+    .map(([name, color]) => `--${name}: ${color};`)
+    .join(' ')} }`;
 
 export const page = (
   title: string,
@@ -53,8 +59,11 @@ export const page = (
 ): string => `<!doctype html><html lang="${language}"><head><meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1"><title>${escapeHtml(title)}</title><style>
 @page { margin: 16mm; }
-body { margin: 0; padding: 16px; background: ${printColors.card}; color: ${printColors.text}; font: 0.8125rem/1.45 system-ui, sans-serif; font-variant-numeric: tabular-nums; word-break: keep-all; }
-h1 { font-size: 1.375rem; margin: 0; } h2 { font-size: 0.9375rem; margin: 20px 0 6px; color: ${printColors.action}; } p { margin: 4px 0; color: ${printColors.muted}; }
+${variables(palettes.light)} @media screen and (prefers-color-scheme: dark) { ${variables(palettes.dark)} }
+svg { fill: currentColor; }
+body { margin: 0; padding: 16px; background: var(--card); color: var(--text); font: 0.8125rem/1.45 ${WEB_FONT}; font-variant-numeric: tabular-nums; word-break: keep-all; }
+h1 { font-size: 1.375rem; margin: 0; } h2 { font-size: 0.9375rem; margin: 20px 0 6px; color: var(--action); } p { margin: 4px 0; color: var(--muted); }
 section { break-inside: avoid; overflow-x: auto; } table { width: 100%; border-collapse: collapse; margin-bottom: 8px; }
-th, td { padding: 3px 8px 3px 0; border-bottom: 1px solid ${printColors.line}; text-align: start; }
+th, td { padding: 3px 8px 3px 0; border-bottom: 1px solid var(--line); text-align: start; }
+@media screen { th + th, td + td { white-space: nowrap; padding-left: 4px; } td:first-child { min-width: 8em; } }
 </style></head><body><h1>${escapeHtml(title)}</h1>${body}</body></html>`;

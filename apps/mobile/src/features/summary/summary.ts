@@ -167,7 +167,7 @@ export async function summaryPage(store: LocalStore, request: SummaryRequest): P
     `${formatWhen(first)} – ${formatWhen(today)}`,
     profile && t(`Born ${profile.birthYear}`, `${profile.birthYear}년생`),
     sex,
-    profile && `${profile.heightCm} cm`,
+    profile && `${profile.heightCm}\u00A0cm`,
   ]
     .filter(Boolean)
     .join(' · ');

@@ -4,6 +4,7 @@ import { t } from '@/platform/i18n';
 import { Button } from '../button';
 import { Row, Stack } from '../layout';
 import { Caption, Text } from '../text';
+import { useTextScale } from '../text-scale';
 import { useColors } from '../theme';
 import { positionsOf, valuesAt, type ChartModel } from './model';
 import { Plot } from './plot';
@@ -46,8 +47,11 @@ export function Chart({ cursor: sharedCursor, onCursor, ...model }: Props): Reac
         </Row>
       )}
       <Plot model={model} cursor={cursor} onCursor={onCursor ?? setOwnCursor} />
-      <Row spread>
-        <Caption color={cursor === undefined ? 'muted' : 'text'}>
+      <Row spread wrap style={{ rowGap: 0 }}>
+        <Caption
+          color={cursor === undefined ? 'muted' : 'text'}
+          style={{ flexGrow: 1, flexBasis: 120 * useTextScale() }}
+        >
           {cursor === undefined
             ? t('Touch for values', '눌러서 값 보기')
             : `${model.x.describe(cursor)}: ${valuesAt(model, cursor)}`}

@@ -1,13 +1,15 @@
-import { joinedRuns, roundTicks } from '@campus/domain/charts';
+import { joinedRuns, roundTicks, type Point } from '@campus/domain/charts';
 import { useState, type ReactElement } from 'react';
 import { Platform, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { formatNumber } from '@/platform/i18n';
-import { useColors } from '../theme';
+import { BAR_GROWTH } from '../text';
+import { useTextScale } from '../text-scale';
+import { useColors, WEB_FONT } from '../theme';
 import { positionsOf, type ChartModel } from './model';
 
-const MARGIN = { left: 40, right: 16, top: 10, bottom: 24 };
 const INSET = 12;
+const LABEL_ROOM = 54;
 
 interface Props {
   model: ChartModel;
@@ -19,6 +21,8 @@ export function Plot({ model, cursor, onCursor }: Props): ReactElement {
   const { title, series, x, band, include = [], height = 190 } = model;
   const colors = useColors();
   const [width, setWidth] = useState(280);
+  const growth = Math.min(useTextScale(), BAR_GROWTH);
+  const margin = { left: 38 * growth, right: 14 * growth, top: 10, bottom: 24 * growth };
   const values = [
     ...series.flatMap(({ points }) => points.map(({ y }) => y)),
     ...include,
@@ -26,22 +30,24 @@ export function Plot({ model, cursor, onCursor }: Props): ReactElement {
   ];
   const ticks = roundTicks(Math.min(...values), Math.max(...values));
   const [low = 0, high = 1] = [ticks[0], ticks.at(-1)];
-  const [right, floor] = [width - MARGIN.right, height - MARGIN.bottom];
-  const span = right - MARGIN.left - 2 * INSET;
+  const [right, floor] = [width - margin.right, height - margin.bottom];
+  const span = right - margin.left - 2 * INSET;
   const across = (value: number): number =>
-    MARGIN.left + INSET + (x.to === x.from ? 0.5 : (value - x.from) / (x.to - x.from)) * span;
-  const down = (value: number): number => floor - ((value - low) / (high - low)) * (floor - MARGIN.top);
+    margin.left + INSET + (x.to === x.from ? 0.5 : (value - x.from) / (x.to - x.from)) * span;
+  const down = (value: number): number => floor - ((value - low) / (high - low)) * (floor - margin.top);
+  const through = (run: Point[]): string => `M${run.map((at) => `${across(at.x)} ${down(at.y)}`).join('L')}`;
   const positions = positionsOf(series);
   const closest = positions.reduce(
     (least, position, index) => Math.min(least, across(position) - across(positions[index - 1] ?? -Infinity)),
     40,
   );
   const barWidth = Math.max(2, Math.min(24, (x.to === x.from ? 40 : closest) * 0.7));
-  const everyNth = Math.ceil((x.ticks.length * 42) / Math.max(42, span + 42));
+  const [firstTick = 0, secondTick = Infinity] = x.ticks.map(across);
+  const everyNth = Math.max(1, Math.ceil((LABEL_ROOM * growth) / Math.max(1, secondTick - firstTick)));
   const label = {
-    fontSize: 12,
+    fontSize: 12 * growth,
     fill: colors.muted,
-    fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+    fontFamily: Platform.select({ web: WEB_FONT }),
   };
 
   const point = ({ nativeEvent: { locationX } }: GestureResponderEvent): void =>
@@ -66,8 +72,8 @@ export function Plot({ model, cursor, onCursor }: Props): ReactElement {
         {band && (
           <Rect
             testID="band"
-            x={MARGIN.left}
-            width={right - MARGIN.left}
+            x={margin.left}
+            width={right - margin.left}
             y={down(band.high ?? high)}
             height={down(band.low ?? low) - down(band.high ?? high)}
             fill={colors.actionTint}
@@ -75,8 +81,8 @@ export function Plot({ model, cursor, onCursor }: Props): ReactElement {
         )}
         {ticks.map((tick) => (
           <G key={tick}>
-            <Line x1={MARGIN.left} x2={right} y1={down(tick)} y2={down(tick)} stroke={colors.line} />
-            <SvgText {...label} x={MARGIN.left - 6} y={down(tick) + 4} textAnchor="end">
+            <Line x1={margin.left} x2={right} y1={down(tick)} y2={down(tick)} stroke={colors.line} />
+            <SvgText {...label} x={margin.left - 6} y={down(tick) + 4} textAnchor="end">
               {formatNumber(tick, 2)}
             </SvgText>
           </G>
@@ -89,16 +95,19 @@ export function Plot({ model, cursor, onCursor }: Props): ReactElement {
             </SvgText>
           ))}
         {cursor !== undefined && (
-          <Line x1={across(cursor)} x2={across(cursor)} y1={MARGIN.top} y2={floor} stroke={colors.border} />
+          <Line x1={across(cursor)} x2={across(cursor)} y1={margin.top} y2={floor} stroke={colors.border} />
         )}
         {series.map(({ color, points, shape = 'dots', dashed, joinWithin }, place) => (
           <G key={place}>
+            {shape === 'curve' && !dashed && (
+              <Path d={`${through(points)}V${floor}H${across(x.from)}Z`} fill={colors[color]} opacity={0.1} />
+            )}
             {shape !== 'bars' &&
               joinedRuns(points, joinWithin).map((run, index) => (
                 <Path
                   key={index}
                   testID={`line-${run[0]?.x}-${run.at(-1)?.x}`}
-                  d={`M${run.map((at) => `${across(at.x)} ${down(at.y)}`).join('L')}`}
+                  d={through(run)}
                   fill="none"
                   stroke={colors[color]}
                   strokeWidth={2.5}

@@ -41,8 +41,9 @@ function readCheckup(
     const [min, max] = [indicators[code].min, indicators[code].max].map((limit) =>
       shownValue(lens, code, limit),
     );
+    const unit = shownUnit(lens, code);
     if (!isPlausible(code, values[code] ?? NaN))
-      problems[code] = t(`Enter ${min} to ${max}.`, `${min}~${max} 사이로 입력해 주세요.`);
+      problems[code] = t(`Enter ${min} to ${max} ${unit}.`, `${min}~${max} ${unit} 사이로 입력해 주세요.`);
   }
   if ((values.SBP ?? Infinity) <= (values.DBP ?? 0))
     problems.DBP ??= t('This must be below the systolic pressure.', '수축기 혈압보다 낮아야 해요.');
@@ -53,7 +54,7 @@ function readCheckup(
   return unlessProblems(problems, () => ({ source: 'manual', ...original, date: typed.date, values }));
 }
 
-export function CheckupSheet({
+export default function CheckupForm({
   editing,
   onClose,
 }: {
@@ -92,7 +93,7 @@ export function CheckupSheet({
           '결과지에 있는 항목만 입력하고 나머지는 비워 두세요.',
         )}
       </Caption>
-      <Columns>
+      <Columns least={170}>
         {shownIndicators(usePreferences().hideWeightAndDiet).map((code) => (
           <TextField
             key={code}

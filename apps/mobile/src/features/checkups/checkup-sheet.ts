@@ -1,0 +1,3 @@
+import { onDemand } from '@/ui';
+
+export const CheckupSheet = onDemand(() => import('./checkup-form'));
