@@ -2,12 +2,14 @@
 // Plain JavaScript, since it may be started by a Node that cannot run the rest.
 import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, realpathSync, writeFileSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
 const NODE_VERSION = 24;
+/** Earlier releases bundle an SQLite that lacks functions which the server uses. */
+const OLDEST_NODE = '24.16';
 const root = join(dirname(fileURLToPath(import.meta.url)), '..');
 const isWindows = process.platform === 'win32';
 const load = (path) => import(pathToFileURL(join(root, path)).href);
@@ -47,7 +49,7 @@ function newerNode() {
       join(npm, 'node_modules/node/bin', isWindows ? 'node.exe' : 'node'),
     ].find(existsSync);
   console.error(
-    `Campus Health needs Node ${NODE_VERSION} and this is ${process.version}, so it uses its own copy in ${cache}.`,
+    `Campus Health needs Node ${OLDEST_NODE} or later and this is ${process.version}, so it uses its own copy in ${cache}.`,
   );
   if (!find()) {
     mkdirSync(npm, { recursive: true });
@@ -70,9 +72,9 @@ function newerNode() {
       succeeds('npm', ['install', `node@${NODE_VERSION}`], npm);
     }
   }
-  return (
-    find() ?? fail(`Node ${NODE_VERSION} could not be installed. Install it yourself and run this again.`)
-  );
+  const node = find();
+  if (node && realpathSync(node) !== process.execPath) return node;
+  return fail(`Node ${OLDEST_NODE} or later could not be installed. Install it yourself and run this again.`);
 }
 
 function continueUnder(node) {
@@ -96,7 +98,7 @@ function installDependencies() {
 }
 
 const [command, ...args] = process.argv.slice(2);
-if (parseInt(process.versions.node) < NODE_VERSION) continueUnder(newerNode());
+if (process.versions.node.localeCompare(OLDEST_NODE, 'en', { numeric: true }) < 0) continueUnder(newerNode());
 else if (!existsSync(join(root, 'apps/server'))) await load('dist/server/main.js');
 else {
   installDependencies();

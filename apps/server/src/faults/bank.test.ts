@@ -2,7 +2,7 @@ import { createApi } from '@campus/contract';
 import { checkCode, markUsed, redeemCoupon, saveCoupon } from '@campus/contract/coupons';
 import { checkIn, joinMission } from '@campus/contract/missions';
 import { dayInZone, HOUR } from '@campus/domain/time';
-import { PostgresDialect, SqliteDialect } from 'kysely';
+import { PostgresDialect, sql, SqliteDialect } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { openCampus } from '../campus.ts';
 import { expireDue } from '../features/coupons/index.ts';
@@ -23,6 +23,7 @@ import {
   UNPACED,
 } from '../testing/index.ts';
 import { BankBooks, MISSION_POINTS } from './testing/bank-books.ts';
+import { commitThroughWrite } from './testing/commit-through-write.ts';
 import { save } from './testing/saving.ts';
 
 const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
@@ -129,9 +130,22 @@ test('balances equal the ledger, stock is conserved, and nothing pays twice', as
     expect(count).toBeGreaterThan(OPERATIONS / 200);
 });
 
+/** Every member seems unchanged since being read, so that a lost update goes through. */
+function withoutVersionCheck(db: Database): void {
+  const { given } = db;
+  db.lockingRows = sql``;
+  db.given = (columns, rows) =>
+    'read_version' in columns
+      ? sql`(select id, members.version as read_version, given.version, given.balance, given.record_day, given.record_slots
+          from ${given(columns, rows)} join members using (id))`.as('given')
+      : given(columns, rows);
+}
+
 /** A write's statements still run in order, but each commits by itself. */
 function withoutTransactions(db: Database): void {
   const dialect = new (onPostgres ? PostgresDialect : SqliteDialect)({});
+  withoutVersionCheck(db);
+  commitThroughWrite(db);
   db.write = (work) => {
     let last: Promise<unknown> = Promise.resolve();
     const run = (statement) =>
@@ -149,6 +163,9 @@ test('the bank test fails without transactions', async () => {
 });
 
 test.skipIf(!onPostgres)('the bank test fails without row locks', async () => {
-  const { problems } = await runBank(600, (db) => (db.forUpdate = (query) => query));
+  const { problems } = await runBank(600, (db) => {
+    withoutVersionCheck(db);
+    db.forUpdate = (query) => query;
+  });
   expect(problems).not.toEqual([]);
 });

@@ -70,14 +70,14 @@ const records = (prefix: string, length: number) =>
   Array.from({ length }, (_, index) => ({ id: prefix + index, data: weight('x'.repeat(1000)) }));
 
 /** The app's store on a disk with room for a few records. Gives what it holds after a save and a sync that do not fit. */
-async function fillDevice(testContext: TestContext, isLeftOut = (_text: string) => false) {
+async function fillDevice(testContext: TestContext, weaken = (query) => query) {
   const disk = smallDisk(testContext, 4);
   const member = await (await campusForTest()).member();
   const database = new DatabaseSync(join(disk.path, 'device.sqlite'));
   onTestFinished(() => database.close());
   const { query, close } = nodeSqliteConnection(database);
   const store = await LocalStore.open({
-    connection: { close, query: (text, values) => query(isLeftOut(text) ? 'select 1' : text, values) },
+    connection: { close, query: weaken(query) },
     clock: Date,
     initial: { deviceId: 'd', clockOffset: 0 },
   });
@@ -123,9 +123,13 @@ test.skipIf(onPostgres)(
 );
 
 test.skipIf(onPostgres)(
-  "a device's full disk stores half a save without transactions",
+  "a device's full disk stores half a save that commits row by row",
   async (testContext) => {
-    const { held } = await fillDevice(testContext, (text) => /^(begin|commit)/.test(text));
+    const { held } = await fillDevice(testContext, (query) => async (text, values) => {
+      if (!text.startsWith('insert into edits')) return query(text, values);
+      for (const row of JSON.parse(values.at(-1))) await query(text, values.with(-1, JSON.stringify([row])));
+      return { rows: [] };
+    });
     expect((await held()).rows).toBeGreaterThan(1);
   },
 );

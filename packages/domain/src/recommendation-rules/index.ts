@@ -53,7 +53,7 @@ export function recommendByRules(facts: Facts, variant = 0): Recommendation[] {
       en: 'It fits the interest that you chose.',
       ko: '선택한 관심 분야에 맞는 습관이에요.',
     });
-  while (chosen.length < FEWEST)
+  for (let missing = FEWEST - chosen.length; missing > 0; missing--)
     offer(cuedBy('general'), {
       en: 'A habit that helps almost everyone.',
       ko: '거의 모든 사람에게 도움이 되는 습관이에요.',

@@ -8,7 +8,14 @@ export const isoDateSchema = z.iso.date();
 
 export const dayNumber = (date: IsoDate): number => Date.parse(`${date}T00:00:00Z`) / DAY;
 
-export const fromDayNumber = (days: number): IsoDate => new Date(days * DAY).toISOString().slice(0, 10);
+/** Records come in runs of one day, and writing out a date is slow. */
+let lastWritten = { days: NaN, date: '' };
+
+export function fromDayNumber(days: number): IsoDate {
+  if (days !== lastWritten.days)
+    lastWritten = { days, date: new Date(days * DAY).toISOString().slice(0, 10) };
+  return lastWritten.date;
+}
 
 export const addDays = (date: IsoDate, days: number): IsoDate => fromDayNumber(dayNumber(date) + days);
 

@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { openCampus } from '../../campus.ts';
 import { readConfig } from '../../platform/config.ts';
 import { createHttpServer } from '../../platform/http/server.ts';
+import { commitThroughWrite } from './commit-through-write.ts';
 
 const context = await openCampus({ config: readConfig(process.env, { demo: false }) });
 const { write } = context.db;
@@ -13,5 +14,6 @@ context.db.write = (work) =>
       await setTimeout(300);
     }).catch(reject);
   });
+commitThroughWrite(context.db);
 await (await createHttpServer(context)).listen({ host: context.config.HOST, port: context.config.PORT });
 console.log('Ready:');

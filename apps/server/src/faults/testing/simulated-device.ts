@@ -44,9 +44,21 @@ export class SimulatedDevice {
       if (database.isTransaction) database.exec('rollback');
       throw new Error('The device crashed.');
     }
+    /** An edit is one statement. This lets a crash fall between its rows and their queue entries. */
+    async function editInTwoSteps(sql, values) {
+      const { last } = database.prepare('select coalesce(max(entry), 0) as last from queue').get();
+      const result = await connection.query(sql, values);
+      life.isOver ||= isOpen && faulty(0.05);
+      if (life.isOver) database.prepare('delete from queue where entry > ?').run(last);
+      mayCrash();
+      return result;
+    }
     async function query(sql, values) {
       mayCrash();
-      if (without === 'transactions on the device' && /^(begin|commit)/.test(sql)) return { rows: [] };
+      if (without === 'transactions on the device') {
+        if (/^(begin|commit)/.test(sql)) return { rows: [] };
+        if (sql.startsWith('insert into edits')) return editInTwoSteps(sql, values);
+      }
       const result = await connection.query(sql, values);
       mayCrash();
       return result;

@@ -2,6 +2,7 @@ import { createSession } from '../../features/accounts/index.ts';
 import { finishRestore } from '../../features/operations/index.ts';
 import type { TestCampus } from '../../testing/campus.ts';
 import { addCrowd } from '../../testing/crowd.ts';
+import { commitThroughWrite } from './commit-through-write.ts';
 
 const TABLES = ['member_rows', 'sync_receipts', 'ledger'] as const;
 
@@ -33,8 +34,8 @@ export async function simulatedServer(campus: TestCampus, { faulty, without }) {
         await tx.deleteFrom(table).where('member_id', 'in', accounts).execute();
         if (backup[table].length > 0) await tx.insertInto(table).values(backup[table]).execute();
       }
-      for (const { id, version, balance } of backup.members)
-        await tx.updateTable('members').set({ version, balance }).where('id', '=', id).execute();
+      for (const { id, ...state } of backup.members)
+        await tx.updateTable('members').set(state).where('id', '=', id).execute();
     });
     await finishRestore(context);
     await db.write(async (tx) => {
@@ -47,11 +48,14 @@ export async function simulatedServer(campus: TestCampus, { faulty, without }) {
 
   async function handle(request, token: string) {
     if (without === 'receipts') await db.write((tx) => tx.deleteFrom('sync_receipts').execute());
-    const { write } = db;
+    const { write, commit } = db;
     const crashes = faulty(0.08);
-    if (crashes) db.write = (work) => write((tx) => work(tx).then(() => Promise.reject(new Error('Crash.'))));
+    if (crashes) {
+      db.write = (work) => write((tx) => work(tx).then(() => Promise.reject(new Error('Crash.'))));
+      commitThroughWrite(db);
+    }
     const response = await campus.transport({ authorization: `Bearer ${token}` })(request);
-    db.write = write;
+    Object.assign(db, { write, commit });
     if (response.status === 500 && !crashes) throw new Error(campus.logs.at(-1));
     return { status: response.status, body: await response.text() };
   }

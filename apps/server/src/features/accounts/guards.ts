@@ -11,6 +11,7 @@ import { signInCookie } from '../../platform/http/cookies.ts';
 import type { Guards } from '../../platform/http/endpoint.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import { memberPace, storageLimit } from '../allowances/index.ts';
+import type { MemberState } from '../sync/index.ts';
 import { stateOf, type Member } from './members.ts';
 import { IDLE_LIMITS } from './sessions.ts';
 
@@ -19,7 +20,8 @@ export interface MemberCaller {
   email: string;
   state: Account['state'];
   sessionId: string;
-  balance: number;
+  /** Read with the sign-in, so that a save need not read it again. */
+  asRead: MemberState;
   /** Over the storage limit when last measured. */
   isFull: boolean;
   /** The newest versions, read with the sign-in so that a sync with nothing new needs no other query. */
@@ -37,13 +39,14 @@ type Found = Pick<
   Selectable<Tables['sessions']>,
   'id' | 'token_hash' | 'member_id' | 'device_kind' | 'last_seen_at'
 > &
-  Pick<Member, 'email' | 'balance' | 'stored_bytes' | 'version' | 'onboarded_at' | 'deletion_requested_at'> &
+  Pick<Member, 'email' | 'stored_bytes'> &
+  MemberState &
   Pick<Tables['campus_state'], 'epoch' | 'published_version'>;
 
 async function findSessions({ db }: Context, hashes: string[]): Promise<(Found | undefined)[]> {
   const { rows } = await sql<Found>`
     select s.id, s.token_hash, s.member_id, s.device_kind, s.last_seen_at, m.email, m.balance, m.stored_bytes, m.version,
-      m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version
+      m.record_day, m.record_slots, m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version
     from ${db.given(
       { hash: 'text' },
       hashes.map((hash) => ({ hash })),
@@ -97,12 +100,21 @@ export function memberGuards(context: Context): Pick<Guards, 'account' | 'member
         context.log.warn({ err }, 'could not note a sign-in as used'),
       );
     }
+    const {
+      member_id: id,
+      version,
+      balance,
+      record_day,
+      record_slots,
+      onboarded_at,
+      deletion_requested_at,
+    } = session;
     return {
-      id: session.member_id,
+      id,
       email: session.email,
       state: stateOf(session),
       sessionId: session.id,
-      balance: session.balance,
+      asRead: { id, version, balance, record_day, record_slots, onboarded_at, deletion_requested_at },
       isFull: session.stored_bytes > storageLimit(context.config),
       heads: { epoch: session.epoch, own: session.version, published: session.published_version },
     };

@@ -12,6 +12,9 @@ declare module '../../platform/database/tables.ts' {
       password_hash: string | null;
       balance: Generated<number>;
       version: Generated<number>;
+      /** The latest day on which records earned points, and how many did. */
+      record_day: Generated<string>;
+      record_slots: Generated<number>;
       /** What the member's data took up at `measured_version`. */
       stored_bytes: Generated<number>;
       measured_version: Generated<number>;

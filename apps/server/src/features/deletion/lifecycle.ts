@@ -23,7 +23,8 @@ async function markRequested({ db }: Context, memberId: string, requestedAt: num
   await db.write(async (tx) => {
     const marked = await tx
       .updateTable('members')
-      .set({ deletion_requested_at: requestedAt })
+      // The new version stops a save that read the member before this.
+      .set((member) => ({ deletion_requested_at: requestedAt, version: member('version', '+', 1) }))
       .where('id', '=', memberId)
       .where('deletion_requested_at', 'is', null)
       .returning('id')

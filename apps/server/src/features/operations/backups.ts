@@ -1,9 +1,10 @@
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAYS_UNTIL_PURGE } from '@campus/domain/accounts';
 import { DAY } from '@campus/domain/time';
 import type { Context } from '../../platform/context.ts';
 import { sqliteFile } from '../../platform/database/index.ts';
+import { fillSteadily, removeSteadily } from '../../platform/files/large-files.ts';
 import { scratchFile } from '../../platform/files/upload.ts';
 import { inWorker } from '../../platform/files/worker.ts';
 import { keyFor } from '../../platform/secrets.ts';
@@ -32,10 +33,13 @@ export async function writeBackup(context: Context): Promise<string> {
     key: keyFor(config, 'backup'),
   };
   try {
-    await inWorker('operations/backup', job);
+    await fillSteadily(job.snapshot, () =>
+      fillSteadily(job.target, () => inWorker('operations/backup', job)),
+    );
     await rename(job.target, path);
   } finally {
-    await rm(job.target, { force: true });
+    await removeSteadily(job.snapshot);
+    await removeSteadily(job.target);
   }
   return path;
 }
@@ -47,7 +51,7 @@ export async function keepBackups(context: Context): Promise<void> {
   let hasRecent = false;
   for (const name of await readdir(folder)) {
     const age = context.wallClock.now() - Date.parse(NAME.exec(name)?.slice(1).join(':') ?? '');
-    if (age > KEPT_FOR) await rm(join(folder, name));
+    if (age > KEPT_FOR) await removeSteadily(join(folder, name));
     hasRecent ||= age < DAY && name.endsWith('.backup');
   }
   if (!hasRecent) await writeBackup(context);

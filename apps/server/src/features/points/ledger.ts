@@ -3,6 +3,7 @@ import { ledger } from '@campus/contract/points';
 import { ledgerEntryId, type LedgerEntry, type LedgerReason } from '@campus/domain/points';
 import { dayInZone, type IsoDate } from '@campus/domain/time';
 import { sql } from 'kysely';
+import { insertion } from '../../platform/database/index.ts';
 import type { MemberChanges } from '../sync/index.ts';
 
 interface LedgerRow {
@@ -42,12 +43,30 @@ export interface Posting {
 
 export const notEnoughPoints = (): ApiError => new ApiError(409, 'not_enough_points', 'Not enough points.');
 
+/** Gives the keys of the rows that the ledger did not have. */
+async function insertNew(changes: MemberChanges, rows: LedgerRow[]): Promise<string[]> {
+  const insert = insertion(changes.context.db, 'ledger', COLUMNS, rows);
+  if (!changes.isLocked) {
+    // A repeat fails the commit, and the work then runs again under locks.
+    changes.statements.push(insert);
+    return rows.map(({ member_id, reason, ref_id }) => `${member_id}/${reason}:${ref_id}`);
+  }
+  const inserted = await sql<{ key: string }>`
+    ${insert} on conflict do nothing returning member_id || '/' || reason || ':' || ref_id as key`.execute(
+    changes.tx,
+  );
+  return inserted.rows.map(({ key }) => key);
+}
+
 /**
  * The only way to change a balance. A posting of zero, or one whose member, reason and reference are in the
  * ledger already, does nothing. Gives the postings that were made; throws if one would overdraw its member.
  */
-export async function postPoints(changes: MemberChanges, postings: readonly Posting[]): Promise<Posting[]> {
-  const { context, tx, now } = changes;
+export async function postPoints<Made extends Posting>(
+  changes: MemberChanges,
+  postings: readonly Made[],
+): Promise<Made[]> {
+  const { context, now } = changes;
   const today = dayInZone(now, context.config.CAMPUS_TIME_ZONE);
   const rows = postings
     .filter(({ delta }) => delta !== 0)
@@ -60,12 +79,7 @@ export async function postPoints(changes: MemberChanges, postings: readonly Post
       created_at: now,
     }));
   if (rows.length === 0) return [];
-  const inserted = await sql<{ key: string }>`
-    insert into ledger (${sql.raw(Object.keys(COLUMNS).join(', '))})
-    select * from ${context.db.given(COLUMNS, rows)} where true
-    on conflict do nothing returning member_id || '/' || reason || ':' || ref_id as key`.execute(tx);
-
-  const fresh = new Set(inserted.rows.map(({ key }) => key));
+  const fresh = new Set(await insertNew(changes, rows));
   const made = postings.filter(
     ({ memberId, reason, refId, delta }) => delta !== 0 && fresh.delete(`${memberId}/${reason}:${refId}`),
   );

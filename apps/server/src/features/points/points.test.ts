@@ -1,7 +1,10 @@
 import { ledger } from '@campus/contract/points';
 import { measurements } from '@campus/contract/records';
 import { DAY, dayInZone } from '@campus/domain/time';
+import * as fc from 'fast-check';
+import { sql } from 'kysely';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { m012_record_slots } from '../../migrations/index.ts';
 import { startTestCampus, type TestCampus } from '../../testing/campus.ts';
 import { changeMembers } from '../sync/index.ts';
 import { postPoints } from './index.ts';
@@ -92,4 +95,37 @@ test('the database itself refuses a negative balance and an edited ledger', asyn
   await expect(db.write((tx) => tx.updateTable('ledger').set({ delta: 1 }).execute())).rejects.toThrow(
     /append-only/,
   );
+});
+
+test('each day has five slots, in whatever order and groups its records arrive', async () => {
+  const syncs = fc.array(fc.array(fc.nat({ max: 2 }), { maxLength: 7 }), { maxLength: 8 });
+  const holds = async (groups) => {
+    const member = await campus.member();
+    campus.clock.advance(3 * DAY);
+    const device = await member.device();
+    let count = 0;
+    for (const group of groups) {
+      for (const ago of group) await log(device, `r${count++}`, { loggedAt: campus.clock.now() - ago * DAY });
+      await device.sync();
+    }
+    const earned = (ago) => 2 * Math.min(5, groups.flat().filter((one) => one === ago).length);
+    expect(await member.balance()).toBe(earned(0) + earned(1) + earned(2));
+  };
+  await fc.assert(fc.asyncProperty(syncs, holds), { numRuns: 15 });
+});
+
+test('slots used before members counted them stay used', async () => {
+  const { db } = campus.context;
+  const member = await campus.member();
+  const device = await member.device();
+  for (const id of ['a', 'b', 'c', 'd']) await log(device, id);
+  await device.sync();
+  await db.write(async (tx) => {
+    await sql`alter table members drop column record_day`.execute(tx);
+    await sql`alter table members drop column record_slots`.execute(tx);
+    await m012_record_slots(tx, db);
+  });
+  for (const id of ['e', 'f']) await log(device, id);
+  await device.sync();
+  expect(await member.balance()).toBe(10);
 });

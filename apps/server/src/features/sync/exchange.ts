@@ -4,18 +4,25 @@ import { batched } from '../../platform/batching.ts';
 import type { Context } from '../../platform/context.ts';
 import { endpoint, RawReply, type Endpoint } from '../../platform/http/endpoint.ts';
 import { decodeRow } from './encoding.ts';
+import type { MemberState } from './member-changes.ts';
+import { changeMembersAsRead } from './member-transactions.ts';
 import { pullOwn, pullPublished } from './pull.ts';
 import { applyPushes, deviceCollections, type Push } from './push.ts';
 
 const CHANGES_PER_COMMIT = 2000;
-const LARGE_PAGE = 16_384;
 
 export function syncEndpoint(context: Context): Endpoint {
   const { db, clock } = context;
-  const push = batched((pushes: Push[]) => applyPushes(context, pushes), {
+  const commitPushes = (pushes: (Push & { member: MemberState })[]): ReturnType<typeof applyPushes> =>
+    changeMembersAsRead(
+      context,
+      pushes.map(({ member }) => member),
+      (changes) => applyPushes(changes, pushes),
+    );
+  const push = batched(commitPushes, {
     maxWeight: CHANGES_PER_COMMIT,
-    // One group's replies and next requests are handled while another is in the database.
-    atOnce: 2,
+    // One group's replies and next requests are handled while others are in the database.
+    atOnce: 3,
     retriesAlone: (error) => !db.outage(error),
     weight: ({ changes }) => changes.length,
   });
@@ -38,7 +45,7 @@ export function syncEndpoint(context: Context): Endpoint {
 
     const pushed =
       changes.length > 0
-        ? await push({ memberId: caller.id, deviceId, changes, isFull: caller.isFull })
+        ? await push({ memberId: caller.id, member: caller.asRead, deviceId, changes, isFull: caller.isFull })
         : null;
     if (pushed === undefined) throw new ApiError(403, 'deletion_pending', 'This account is being deleted.');
     const head = pushed?.version ?? heads.own;
@@ -52,19 +59,15 @@ export function syncEndpoint(context: Context): Endpoint {
 
     const reply: Omit<SyncReply, 'rows'> = {
       serverTime: clock.now(),
-      balance: pushed?.balance ?? caller.balance,
+      balance: pushed?.balance ?? caller.asRead.balance,
       cursor: { epoch: heads.epoch, own: own.reached, published: published.reached },
       more: own.reached < head || published.reached < heads.published,
       ...(isStale && { offerAgain: [...deviceCollections.keys()] }),
       outcomes: pushed?.outcomes ?? [],
     };
     const separator = own.json && published.json ? ',' : '';
-    const start = `${JSON.stringify(reply).slice(0, -1)},"rows":[${published.json}${separator}`;
-    // A large page goes to bytes directly: joining it as text would copy it twice more.
     return new RawReply(
-      own.json.length < LARGE_PAGE
-        ? `${start}${own.json}]}`
-        : Buffer.concat([start, own.json, ']}'].map((part) => Buffer.from(part))),
+      `${JSON.stringify(reply).slice(0, -1)},"rows":[${published.json}${separator}${own.json}]}`,
     );
   });
 }

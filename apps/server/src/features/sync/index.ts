@@ -1,8 +1,9 @@
 import type { Feature } from '../../platform/context.ts';
 import { syncEndpoint } from './exchange.ts';
 
-export { changeMembers, withMembers, type MemberChanges } from './member-changes.ts';
+export type { MemberChanges, MemberState } from './member-changes.ts';
 export { latestMemberRow, listMemberRows, pagesOfMemberRows, readMemberRow } from './member-rows.ts';
+export { changeMembers, withMembers } from './member-transactions.ts';
 export { listPublished, publish, readPublished } from './published.ts';
 export { applyPushes, type CreatedRow } from './push.ts';
 

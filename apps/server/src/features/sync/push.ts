@@ -3,10 +3,9 @@ import * as allCollections from '@campus/contract/collections';
 import type { Change, Outcome } from '@campus/contract/sync';
 import { beats, clampStamp, type Edit } from '@campus/sync';
 import { sql } from 'kysely';
-import type { Context } from '../../platform/context.ts';
-import { send, type Sql } from '../../platform/database/index.ts';
+import { insertion } from '../../platform/database/index.ts';
 import { decodeRow, encodeRow } from './encoding.ts';
-import { rowKey, SERVER_DEVICE, withMembers, type MemberChanges } from './member-changes.ts';
+import { rowKey, SERVER_DEVICE, type MemberChanges } from './member-changes.ts';
 import type { MemberRow, Receipt } from './tables.ts';
 
 export interface CreatedRow {
@@ -53,6 +52,14 @@ interface Merge {
   created: CreatedRow[];
 }
 
+const RECEIPT_COLUMNS = {
+  member_id: 'text',
+  device_id: 'text',
+  entry: 'bigint',
+  stamp: 'bigint',
+  refused: 'text',
+} as const;
+
 const receiptKey = (memberId: string, deviceId: string, entry: number): string =>
   `${memberId}/${deviceId}/${entry}`;
 
@@ -62,35 +69,38 @@ const asEdit = (row: MemberRow): Edit => ({
   deviceId: row.device_id,
 });
 
-function readAhead({ db }: Context, tx: Sql, pushes: Push[]) {
+/** A receipt has an entry, and a row has none. */
+type Earlier = (MemberRow & { entry: null }) | Receipt;
+
+/** Reads the rows that the pushes would replace, and the receipts of entries that they may repeat. */
+async function beginMerge(changes: MemberChanges, pushes: Push[]): Promise<Merge> {
+  const { db } = changes.context;
   const keys = pushes.flatMap(({ memberId, changes: sent }) =>
     sent
       .filter(({ collection }) => deviceCollections.has(collection))
       .map(({ collection, id }) => ({ member_id: memberId, collection, id })),
   );
-  const storedQuery = sql<MemberRow>`
-    select r.* from ${db.given({ member_id: 'text', collection: 'text', id: 'text' }, keys)} cross join member_rows as r
-    where r.member_id = given.member_id and r.collection = given.collection and r.id = given.id`;
   const senders = pushes.map(({ memberId, deviceId, changes: sent }) => ({
     member_id: memberId,
     device_id: deviceId,
     entry: Math.min(...sent.map(({ entry }) => entry)),
   }));
-  const receiptsQuery = sql<Receipt>`
-    select r.* from ${db.given({ member_id: 'text', device_id: 'text', entry: 'bigint' }, senders)} cross join sync_receipts as r
-    where r.member_id = given.member_id and r.device_id = given.device_id and r.entry >= given.entry`;
-  return { stored: send(tx, storedQuery), receipts: send(tx, receiptsQuery) };
-}
-
-async function beginMerge(changes: MemberChanges, ahead: ReturnType<typeof readAhead>): Promise<Merge> {
-  const [stored, receipts] = [await ahead.stored, await ahead.receipts];
-  return {
-    changes,
-    stored: new Map(stored.rows.map((row) => [rowKey(row.member_id, row.collection, row.id), row])),
-    receipts: new Map(receipts.rows.map((row) => [receiptKey(row.member_id, row.device_id, row.entry), row])),
-    newReceipts: [],
-    created: [],
-  };
+  const { rows } = await sql<Earlier>`
+    select r.member_id, r.device_id, stamp, r.collection, r.id, version, grouping_key, sort, data, null as entry, null as refused
+    from ${db.given({ member_id: 'text', collection: 'text', id: 'text' }, keys)} cross join member_rows as r
+    where r.member_id = given.member_id and r.collection = given.collection and r.id = given.id
+    union all
+    select r.member_id, r.device_id, stamp, null, null, null, null, null, null, r.entry, refused
+    from ${db.given({ member_id: 'text', device_id: 'text', entry: 'bigint' }, senders)} cross join sync_receipts as r
+    where r.member_id = given.member_id and r.device_id = given.device_id and r.entry >= given.entry`.execute(
+    changes.tx,
+  );
+  const merge: Merge = { changes, stored: new Map(), receipts: new Map(), newReceipts: [], created: [] };
+  for (const row of rows) {
+    if (row.entry === null) merge.stored.set(rowKey(row.member_id, row.collection, row.id), row);
+    else merge.receipts.set(receiptKey(row.member_id, row.device_id, row.entry), row);
+  }
+  return merge;
 }
 
 function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change: Change): Outcome {
@@ -116,14 +126,15 @@ function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change:
   const { now } = merge.changes;
   const stamp = clampStamp(change.stamp, now, current?.stamp);
   const refused = (data === null ? undefined : collection.refuse?.(data, now)) ?? null;
+  const isStored =
+    !refused && (!current || beats({ stamp, deleted: data === null, deviceId }, asEdit(current)));
   if (refused || stamp !== change.stamp) {
     const remembered = { member_id: memberId, device_id: deviceId, entry, stamp, refused };
     merge.receipts.set(receiptKey(memberId, deviceId, entry), remembered);
     merge.newReceipts.push(remembered);
+    if (!isStored) merge.changes.member(memberId).version++;
   }
-  if (refused) return notStored(stamp, refused);
-  if (current && !beats({ stamp, deleted: data === null, deviceId }, asEdit(current)))
-    return notStored(stamp);
+  if (!isStored) return notStored(stamp, refused);
 
   merge.stored.set(
     key,
@@ -133,43 +144,30 @@ function mergeChange(merge: Merge, { memberId, deviceId, isFull }: Push, change:
   return { entry, stamp };
 }
 
-/** Applies many devices' edits with one set of statements and one commit. Undefined for a member who has left. */
-export function applyPushes(context: Context, pushes: Push[]): Promise<(PushResult | undefined)[]> {
-  const byMember = Map.groupBy(pushes, (push) => push.memberId);
-  async function apply(merge: Merge): Promise<(PushResult | undefined)[]> {
-    const { changes } = merge;
-    const merged = pushes.map((push) => {
-      const member = changes.members.get(push.memberId);
-      if (!member || member.deletion_requested_at !== null) return undefined;
-      return {
-        member,
-        since: member.version,
-        outcomes: push.changes.map((change) => mergeChange(merge, push, change)),
-      };
-    });
-    if (merge.newReceipts.length > 0)
-      await changes.tx.insertInto('sync_receipts').values(merge.newReceipts).execute();
-    for (const feature of context.features) await feature.onRowsCreated?.(changes, merge.created);
+/** Stages many devices' edits after one query. Undefined for a member who has left. */
+export async function applyPushes(
+  changes: MemberChanges,
+  pushes: Push[],
+): Promise<(PushResult | undefined)[]> {
+  const { db, features } = changes.context;
+  const merge = await beginMerge(changes, pushes);
+  const merged = pushes.map((push) => {
+    const member = changes.members.get(push.memberId);
+    if (!member || member.deletion_requested_at !== null) return undefined;
+    return { member, outcomes: push.changes.map((change) => mergeChange(merge, push, change)) };
+  });
+  if (merge.newReceipts.length > 0)
+    changes.statements.push(insertion(db, 'sync_receipts', RECEIPT_COLUMNS, merge.newReceipts));
+  for (const feature of features)
+    if (feature.onRowsCreated) await feature.onRowsCreated(changes, merge.created);
 
-    const serverRows = [...changes.rows.values()].filter((row) => row.device_id === SERVER_DEVICE);
-    const newsOf = Map.groupBy(serverRows, (row) => row.member_id);
-    return merged.map((result) => {
-      if (!result) return undefined;
-      const {
-        member: { id, balance, version },
-        since,
-        outcomes,
-      } = result;
-      const isAlone = byMember.get(id)?.length === 1;
-      return { outcomes, balance, version, ...(isAlone && { news: { since, rows: newsOf.get(id) ?? [] } }) };
-    });
-  }
-  return context.db.write((tx) => {
-    const applied = withMembers(context, tx, [...byMember.keys()], (changes) =>
-      beginMerge(changes, ahead).then(apply),
-    );
-    // These follow the locks, in the same round trip.
-    const ahead = readAhead(context, tx, pushes);
-    return applied;
+  const pushesOf = Map.groupBy(pushes, (push) => push.memberId);
+  const serverRows = [...changes.rows.values()].filter((row) => row.device_id === SERVER_DEVICE);
+  const newsOf = Map.groupBy(serverRows, (row) => row.member_id);
+  return merged.map((result) => {
+    if (!result) return undefined;
+    const { id, balance, version, read_version: since } = result.member;
+    const news = pushesOf.get(id)?.length === 1 ? { since, rows: newsOf.get(id) ?? [] } : undefined;
+    return { outcomes: result.outcomes, balance, version, news };
   });
 }

@@ -5,7 +5,7 @@ import type { Engine } from './engine.ts';
 import { openSqlite } from './sqlite.ts';
 import type { Sql } from './tables.ts';
 
-export type { Engine as Database } from './engine.ts';
+export { insertion, type Engine as Database, type Statement } from './engine.ts';
 export type { Sql, Tables } from './tables.ts';
 export { send } from './transaction.ts';
 

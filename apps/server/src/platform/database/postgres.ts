@@ -8,6 +8,8 @@ import { transact, type Pipeline } from './transaction.ts';
 const DEADLOCK = '40P01';
 const DISK_FULL = '53100';
 const ATTEMPTS = 5;
+/** A constraint, a division by zero, or a deadlock. */
+const CONFLICT_CODE = /^(23|22012|40P01)/;
 /** Connection errors, exhausted resources and shutdowns, and the socket's own. */
 const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
 /** node-postgres gives these no code. */
@@ -93,7 +95,13 @@ export function openPostgres(connectionString: string): Engine {
         }
       }
     },
+    commit(first, ...rest) {
+      // A write in a `with` clause that nothing reads runs after the main statement.
+      const others = rest.map((statement, index) => sql`${sql.raw(`write_${index}`)} as (${statement})`);
+      return (others.length > 0 ? sql`with ${sql.join(others)} ${first}` : first).execute(db);
+    },
     forUpdate: (query) => query.forNoKeyUpdate(),
+    lockingRows: sql`for no key update`,
     given(columns, rows) {
       const names = Object.keys(columns) as (keyof typeof columns & string)[];
       const arrays = names.map(
@@ -113,6 +121,7 @@ export function openPostgres(connectionString: string): Engine {
         )
         .execute(tx);
     },
+    isConflict: (error) => CONFLICT_CODE.test(codeOf(error)),
     outage(error) {
       if (codeOf(error) === DISK_FULL) return 'storage_full';
       const isAway = OUTAGE_CODE.test(codeOf(error)) || OUTAGE_MESSAGE.test((error as Error).message);

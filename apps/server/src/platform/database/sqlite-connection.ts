@@ -2,6 +2,7 @@ import { DatabaseSync, type StatementSync } from 'node:sqlite';
 import type { SqliteConnection } from '@campus/sync';
 
 const CACHED_STATEMENTS = 500;
+export const LOCK_WAIT_MS = 5000;
 
 export function nodeSqliteConnection(database: DatabaseSync): SqliteConnection {
   const statements = new Map<string, { statement: StatementSync; returnsRows: boolean }>();
@@ -33,7 +34,7 @@ export interface SqliteFile {
 }
 
 export function connectSqlite({ path, pragmas }: SqliteFile): SqliteConnection {
-  const database = new DatabaseSync(path, { timeout: 5000 });
+  const database = new DatabaseSync(path, { timeout: LOCK_WAIT_MS });
   database.exec(pragmas);
   return nodeSqliteConnection(database);
 }

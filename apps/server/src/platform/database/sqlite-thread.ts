@@ -4,7 +4,7 @@ import { workerFile } from '../paths.ts';
 import type { SqliteFile } from './sqlite-connection.ts';
 
 /** Null closes the connection. */
-export type Statement = [text: string, parameters: readonly SqlValue[]] | null;
+export type Request = [text: string, parameters: readonly SqlValue[]] | null;
 type Rows = Awaited<ReturnType<SqliteConnection['query']>>;
 export type Answer = Rows | { failure: object };
 
@@ -16,17 +16,19 @@ export function connectOnThread(file: SqliteFile): SqliteConnection {
     resourceLimits: { maxYoungGenerationSizeMb: 8 },
   });
   const waiting: ((answer: Answer) => void)[] = [];
+  const unsent: Request[] = [];
   let closed: Promise<unknown> | undefined;
-  worker.on('message', (answer: Answer) => {
-    waiting.shift()?.(answer);
+  worker.on('message', (answers: Answer[]) => {
+    for (const answer of answers) waiting.shift()?.(answer);
     if (waiting.length === 0) worker.unref();
   });
   // Only a statement under way keeps the process alive.
   worker.unref();
 
-  async function ask(statement: Statement): Promise<Rows> {
+  async function ask(request: Request): Promise<Rows> {
     if (closed) throw new Error('The database is closed.');
-    worker.postMessage(statement);
+    // Statements that are sent together share one message.
+    if (unsent.push(request) === 1) process.nextTick(() => worker.postMessage(unsent.splice(0)));
     worker.ref();
     const answer = await new Promise<Answer>((resolve) => waiting.push(resolve));
     if ('failure' in answer) throw Object.assign(new Error(), answer.failure);

@@ -11,8 +11,16 @@ import {
 } from 'kysely';
 import type { Sql, Tables } from './tables.ts';
 
-/** Takes a statement before the last has been answered, and runs them in order. Once one fails, none commits. */
+/** Takes a statement before the last has been answered, and runs them in order. After a failure, a commit rolls back. */
 export type Pipeline = DatabaseConnection['executeQuery'];
+
+interface Link {
+  dialect: Dialect;
+  begin: string;
+  pipeline: Pipeline;
+  /** Called once the last statement has been sent. */
+  onEnding?: () => void;
+}
 
 type Sender = <Row>(statement: CompiledQuery<Row>) => Promise<QueryResult<Row>>;
 const senders = new WeakMap<Sql, Sender>();
@@ -33,7 +41,7 @@ export const asConnection = (executeQuery: Pipeline): DatabaseConnection => ({
 
 /** Kysely's own transactions wait for each statement in turn, and those waits were a third of a save. */
 export async function transact<Result>(
-  { dialect, begin, pipeline }: { dialect: Dialect; begin: string; pipeline: Pipeline },
+  { dialect, begin, pipeline, onEnding }: Link,
   work: (tx: Sql) => Promise<Result>,
 ): Promise<Result> {
   const connection = asConnection(pipeline);
@@ -57,16 +65,12 @@ export async function transact<Result>(
   senders.set(tx, sender);
 
   void sender(CompiledQuery.raw(begin));
-  try {
-    const result = await work(tx);
-    void sender(CompiledQuery.raw('commit'));
-    await Promise.all(sent);
-    if (failures.length === 0) return result;
-  } catch (error) {
-    await Promise.all(sent);
-    failures.push(error);
-  }
-  // The database may have rolled back by itself, or be away. The first failure is the cause.
-  await pipeline(CompiledQuery.raw('rollback')).catch(() => undefined);
-  throw failures[0];
+  const [outcome] = await Promise.allSettled([Promise.try(work, tx)]);
+  void sender(CompiledQuery.raw(outcome.status === 'fulfilled' ? 'commit' : 'rollback'));
+  onEnding?.();
+  await Promise.all(sent);
+  // The first failure of a statement is the cause of any other.
+  if (failures.length > 0) throw failures[0];
+  if (outcome.status === 'rejected') throw outcome.reason;
+  return outcome.value;
 }

@@ -4,11 +4,11 @@ import cookie from '@fastify/cookie';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Context } from '../context.ts';
 import { errorHandler } from './errors.ts';
 import { addPages } from './pages.ts';
 import { addRoutes } from './routes.ts';
+import { securityHeaders } from './security-headers.ts';
 
 const DEFAULT_BODY_LIMIT = 256 * 1024;
 
@@ -17,7 +17,6 @@ const cookieScheme = (audience: string) =>
 
 export async function createHttpServer(context: Context): Promise<FastifyInstance> {
   const { TLS_CERT, TLS_KEY, TRUSTED_PROXIES, PUBLIC_URL } = context.config;
-  const isHttps = PUBLIC_URL.startsWith('https:');
   const handleError = errorHandler(context);
   const options: FastifyServerOptions = {
     bodyLimit: DEFAULT_BODY_LIMIT,
@@ -34,21 +33,7 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
 
-  // Set up once: Fastify's plugin for it parses the policy again on every request.
-  const secure = helmet({
-    strictTransportSecurity: isHttps,
-    contentSecurityPolicy: {
-      directives: {
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'style-src': ["'self'", "'unsafe-inline'"],
-        'worker-src': ["'self'", 'blob:'],
-        'font-src': ["'self'"],
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'upgrade-insecure-requests': isHttps ? [] : null,
-      },
-    },
-  });
-  app.addHook('onRequest', (request, reply, done) => secure(request.raw, reply.raw, () => done()));
+  app.addHook('onRequest', securityHeaders(PUBLIC_URL.startsWith('https:')));
   await app.register(cookie);
   await app.register(compress, { encodings: ['br', 'gzip'], globalDecompression: false });
   await app.register(swagger, {
