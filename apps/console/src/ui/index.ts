@@ -6,3 +6,4 @@ export * from './form';
 export * from './icon';
 export * from './number-field';
 export * from './page';
+export * from './with-address';

@@ -5,6 +5,7 @@ import { formatNumber, t } from '@/platform/i18n';
 const KOREAN = {
   'Write this in': '한 가지 언어로라도 입력해 주세요.',
   'A mission lasts': '종료일이 시작일보다 앞서거나 기간이 너무 길어요.',
+  'Enter an e-mail': '이메일 주소를 입력해 주세요.',
   'This address is on': '이미 목록에 있는 주소예요. 목록에서 수정해 주세요.',
   'The limits must rise': '뒤의 값이 앞의 값보다 작을 수 없어요.',
   'The nutrients weigh': '영양성분의 합이 1회 분량보다 무거워요.',

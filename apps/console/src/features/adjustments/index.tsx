@@ -3,14 +3,16 @@ import { Box, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, newId } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { Form, NumberField, Page, Panel, useSchemaForm } from '@/ui';
+import { Form, NumberField, Page, Panel, useSchemaForm, withAddress } from '@/ui';
+
+const schema = withAddress(adjustPoints.body);
 
 function Adjustment({ requestId, onSaved }: { requestId: string; onSaved: () => void }): ReactElement {
-  const form = useSchemaForm({ requestId, email: '', delta: undefined, note: '' }, adjustPoints.body);
+  const form = useSchemaForm({ requestId, email: '', delta: undefined, note: '' }, schema);
   return (
     <Form
       form={form}
-      schema={adjustPoints.body}
+      schema={schema}
       label={t('Adjust', '조정')}
       save={(body) => api(adjustPoints, { body })}
       onSaved={onSaved}

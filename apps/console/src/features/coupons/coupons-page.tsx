@@ -31,7 +31,7 @@ export default function CouponsPage(): ReactElement {
         onClose={close}
       />,
     );
-  const actions = (
+  const actions = query.data && (
     <>
       <Button
         variant={storeId ? 'default' : 'filled'}

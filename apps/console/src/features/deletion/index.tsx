@@ -3,7 +3,7 @@ import { Button, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { Confirmation, DataTable, Editor, Loaded, momentCell, Page, RowButton } from '@/ui';
+import { Confirmation, DataTable, Editor, Loaded, momentCell, Page, RowButton, withAddress } from '@/ui';
 
 export default function DeletionsPage({ isAdmin }: { isAdmin: boolean }): ReactElement {
   const [completing, setCompleting] = useState<string>();
@@ -58,7 +58,7 @@ export default function DeletionsPage({ isAdmin }: { isAdmin: boolean }): ReactE
           title={retire}
           label={t('Retire it', '폐기')}
           initial={{ email: '' }}
-          schema={retireAddress.body}
+          schema={withAddress(retireAddress.body)}
           save={(body) => api(retireAddress, { body })}
           onClose={() => setRetiring(false)}
         >

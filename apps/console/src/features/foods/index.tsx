@@ -106,7 +106,7 @@ export default function FoodsPage(): ReactElement {
   const catalogue = useMemo(() => withCampusFoods(query.data?.foods ?? []).reverse(), [query.data]);
   const [editing, setEditing] = useState<Draft>();
   const [menu, setMenu] = useState<File | null>(null);
-  const actions = !menu && (
+  const actions = query.data && !menu && (
     <>
       <FileButton
         accept=".csv,.tsv,.txt,.xlsx"

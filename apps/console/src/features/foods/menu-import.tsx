@@ -1,7 +1,7 @@
 import { errorCode } from '@campus/contract';
 import { importMenu, menuFields, type MenuChoices } from '@campus/contract/foods';
 import { encodingNames, encodingQuestion, encodings, type Encoding } from '@campus/domain/encodings';
-import { Button, Group, SimpleGrid, Text } from '@mantine/core';
+import { Button, Group, SimpleGrid, Stack, Text } from '@mantine/core';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { upload, useChange } from '@/platform/api';
@@ -27,7 +27,7 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
   if (errorCode(preview.error) === 'question')
     return (
       <Panel title={said(encodingQuestion)}>
-        <Group gap="xs">
+        <Stack gap="xs" maw={360}>
           {encodings.map((option) => (
             <Button key={option} variant="default" onClick={() => setEncoding(option)}>
               {said(encodingNames[option])}
@@ -36,7 +36,7 @@ export function MenuImport({ file, onClose }: { file: File; onClose: () => void 
           <Button variant="subtle" onClick={onClose}>
             {t('Cancel', '취소')}
           </Button>
-        </Group>
+        </Stack>
       </Panel>
     );
   return (

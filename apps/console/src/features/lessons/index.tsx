@@ -29,12 +29,14 @@ export default function LessonsPage(): ReactElement {
     <Page
       title={t('Lessons', '학습')}
       actions={
-        <Button
-          variant={query.data?.starterLeft ? 'default' : 'filled'}
-          onClick={() => setEditing({ id: newId(), lesson: blank, status: 'draft' })}
-        >
-          {t('New lesson', '새 학습')}
-        </Button>
+        query.data && (
+          <Button
+            variant={query.data.starterLeft ? 'default' : 'filled'}
+            onClick={() => setEditing({ id: newId(), lesson: blank, status: 'draft' })}
+          >
+            {t('New lesson', '새 학습')}
+          </Button>
+        )
       }
     >
       <Loaded query={query}>

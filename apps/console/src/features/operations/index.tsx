@@ -23,11 +23,11 @@ const jobNames: Record<string, string> = {
 
 export default function StatusPage(): ReactElement {
   const query = useRoute(getStatus);
-  const waiting = query.data?.mailWaiting ?? '…';
+  const waiting = query.data?.mailWaiting;
   return (
     <Page
       title={t('System status', '시스템 상태')}
-      about={t(`Mail waiting to be sent: ${waiting}`, `발송 대기 중인 메일: ${waiting}`)}
+      about={query.data && t(`Mail waiting to be sent: ${waiting}`, `발송 대기 중인 메일: ${waiting}`)}
     >
       <Loaded query={query}>
         {({ jobs }) => (

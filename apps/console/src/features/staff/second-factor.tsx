@@ -23,7 +23,7 @@ const RecoveryCodes = ({ codes, onSaved }: { codes: string; onSaved: () => void 
         '안전한 곳에 보관하세요. 인증 앱 대신 한 번씩 쓸 수 있고, 다시 볼 수 없어요.',
       )}
     </Text>
-    <Code block fz="md" ta="center" style={{ whiteSpace: 'pre-wrap' }}>
+    <Code block fz="min(1rem, 8vw)" ta="center">
       {codes}
     </Code>
     <Button

@@ -1,12 +1,12 @@
 import type { RouteRequest } from '@campus/contract';
 import { listCatalogue } from '@campus/contract/coupons';
-import { listStaff, saveStaff } from '@campus/contract/staff';
+import { getStaffSelf, listStaff, saveStaff } from '@campus/contract/staff';
 import { canonicalAddress } from '@campus/domain/accounts';
 import { Button, Checkbox, Text, TextInput } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
 import { api, useRoute } from '@/platform/api';
 import { t } from '@/platform/i18n';
-import { badgeCell, Choice, DataTable, Editor, Loaded, Page, RowButton } from '@/ui';
+import { badgeCell, Choice, DataTable, Editor, Loaded, Page, RowButton, withAddress } from '@/ui';
 
 const roles = {
   operator: t('Operator', '운영자'),
@@ -22,9 +22,10 @@ export default function StaffPage(): ReactElement {
   );
   const [editing, setEditing] = useState<RouteRequest<typeof saveStaff>['body']>();
   const [firstStore] = Object.keys(stores);
+  const self = useRoute(getStaffSelf).data;
   const query = useRoute(listStaff);
   // Saving is by address, so adding one twice would change that person's role.
-  const newcomer = saveStaff.body.refine(
+  const newcomer = withAddress(saveStaff.body).refine(
     ({ email }) => !query.data?.staff.some((one) => one.email === canonicalAddress(email)),
     { path: ['email'], error: 'This address is on the list already. Edit it there' },
   );
@@ -37,11 +38,13 @@ export default function StaffPage(): ReactElement {
         '운영자와 관리자는 /console, 매장 직원은 /store에서 로그인해요. 어떤 역할도 구성원의 건강 정보를 볼 수 없어요.',
       )}
       actions={
-        <Button
-          onClick={() => setEditing({ email: '', role: 'operator', storeId: firstStore, disabled: false })}
-        >
-          {add}
-        </Button>
+        query.data && (
+          <Button
+            onClick={() => setEditing({ email: '', role: 'operator', storeId: firstStore, disabled: false })}
+          >
+            {add}
+          </Button>
+        )
       }
     >
       <Loaded query={query}>
@@ -59,9 +62,15 @@ export default function StaffPage(): ReactElement {
                     ? badgeCell(t('Active', '활성'), 'good')
                     : badgeCell(t('Has not enrolled yet', '2단계 인증 등록 전')),
             }}
-            actions={(one) => (
-              <RowButton onClick={() => setEditing({ ...one, storeId: one.storeId ?? firstStore })} />
-            )}
+            actions={(one) =>
+              one.email === self?.email ? (
+                <Text span c="dimmed" size="sm" px="xs">
+                  {t('You', '본인')}
+                </Text>
+              ) : (
+                <RowButton onClick={() => setEditing({ ...one, storeId: one.storeId ?? firstStore })} />
+              )
+            }
           />
         )}
       </Loaded>
