@@ -28,7 +28,7 @@ const idOf = (group: InterestGroup, index: number): string => `starter-${group}-
 export const starterLessons: { id: string; lesson: AuthoredLesson }[] = interestGroups.flatMap((group) =>
   byGroup[group].map((lesson, index) => {
     const id = idOf(group, index);
-    // It says nothing that the text does not, so it has no description, and leaves no gap offline.
+    // It says nothing that the text does not, so it has no description, and is left out offline.
     const picture = `![](${LESSON_IMAGE_PATH}${id})\n\n`;
     const body = both(picture + lesson.body.en, picture + lesson.body.ko);
     return { id, lesson: { ...lesson, body, interestGroups: [group], points: STARTER_POINTS } };
