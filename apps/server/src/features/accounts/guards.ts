@@ -59,15 +59,12 @@ async function findSessions({ db }: Context, hashes: string[]): Promise<(Found |
 
 async function markSeen({ db, clock, wallClock }: Context, sessions: Found[]): Promise<undefined[]> {
   await db.write(async (tx) => {
-    await tx
-      .updateTable('members')
-      .set({ last_seen_at: clock.now() })
-      .where(
-        'id',
-        'in',
-        sessions.map((session) => session.member_id),
-      )
-      .execute();
+    const memberIds = sessions.map((session) => session.member_id);
+    // Locked in the order that saves lock them, or the two could deadlock.
+    const members = db.forUpdate(
+      tx.selectFrom('members').select('id').where('id', 'in', memberIds).orderBy('id'),
+    );
+    await tx.updateTable('members').set({ last_seen_at: clock.now() }).where('id', 'in', members).execute();
     await tx
       .updateTable('sessions')
       .set({ last_seen_at: wallClock.now() })

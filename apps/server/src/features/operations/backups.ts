@@ -1,4 +1,4 @@
-import { mkdir, readdir, rename } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DAYS_UNTIL_PURGE } from '@campus/domain/accounts';
 import { DAY } from '@campus/domain/time';
@@ -44,6 +44,14 @@ export async function writeBackup(context: Context): Promise<string> {
   return path;
 }
 
+/** It loses its name before it is shortened, so that only whole files are named as backups. */
+async function removeExpired(path: string): Promise<void> {
+  const part = path.replace(/\.backup$/, '.backup.part');
+  await rename(path, part);
+  // The server may remove, but not shorten, a backup that was made with sudo or set to read-only.
+  await removeSteadily(part).catch(() => rm(part, { force: true }));
+}
+
 /** One a day, and none older than 14 days, which is what lets a deletion reach every copy within 30. */
 export async function keepBackups(context: Context): Promise<void> {
   if (context.db.name !== 'sqlite' || context.config.demo) return;
@@ -51,7 +59,7 @@ export async function keepBackups(context: Context): Promise<void> {
   let hasRecent = false;
   for (const name of await readdir(folder)) {
     const age = context.wallClock.now() - Date.parse(NAME.exec(name)?.slice(1).join(':') ?? '');
-    if (age > KEPT_FOR) await removeSteadily(join(folder, name));
+    if (age > KEPT_FOR) await removeExpired(join(folder, name));
     hasRecent ||= age < DAY && name.endsWith('.backup');
   }
   if (!hasRecent) await writeBackup(context);

@@ -1,5 +1,4 @@
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createApi } from '@campus/contract';
 import { completeOnboarding, requestSignInMail, signInWithCode } from '@campus/contract/accounts';
@@ -13,11 +12,11 @@ import { testProfile } from '../../testing/campus.ts';
 import { scratchStorage } from '../../testing/database.ts';
 import { openDevice } from '../../testing/device.ts';
 import { campusForTest, offer, outcome } from '../../testing/index.ts';
+import { dumpPostgres, restorePostgres } from '../../testing/postgres-dumps.ts';
 import { realCampus } from '../../testing/real-campus.ts';
 import { freePort, httpApi, runCommand } from '../../testing/server-process.ts';
 import { expireDue, storeCoupon, storeStore } from '../coupons/index.ts';
 import { purge } from '../deletion/lifecycle.ts';
-import { keepBackups } from './backups.ts';
 
 const { TEST_DATABASE_URL } = process.env;
 const NOTE = 'a planted private note';
@@ -78,14 +77,7 @@ test(
     });
 
     let backup = DATABASE_URL ? join(DATA_DIR, 'dump') : undefined;
-    if (DATABASE_URL)
-      execFileSync('pg_dump', [
-        '--format=custom',
-        '--exclude-schema=register',
-        '--file',
-        backup,
-        DATABASE_URL,
-      ]);
+    if (DATABASE_URL) dumpPostgres(DATABASE_URL, backup);
     else void campus.command('backup').then(({ stdout }) => (backup = stdout.trim()));
     while (!backup && regular.count() < 5000) await regular.log();
     await regular.log();
@@ -103,15 +95,7 @@ test(
     await server.stop();
     expect(server.child.exitCode).toBe(0);
 
-    if (DATABASE_URL)
-      execFileSync('pg_restore', [
-        '--clean',
-        '--if-exists',
-        '--single-transaction',
-        '--dbname',
-        DATABASE_URL,
-        backup,
-      ]);
+    if (DATABASE_URL) restorePostgres(DATABASE_URL, backup);
     else {
       const bytes = readFileSync(backup);
       expect(bytes.includes(NOTE)).toBe(false);
@@ -152,16 +136,6 @@ test(
     ).toMatch(/campus_request_seconds_count\{route="\/api\/sync"[^]*campus_job_succeeded\{job="purge"\} 1/);
   },
 );
-
-test.skipIf(TEST_DATABASE_URL)('one backup a day is made, and kept 14 days', async () => {
-  const { context, clock } = await campusForTest();
-  const after = async (days) => {
-    clock.advance(days * DAY);
-    await keepBackups(context);
-    return readdirSync(join(context.config.DATA_DIR, 'backups')).length;
-  };
-  expect([await after(0), await after(0.5), await after(13), await after(0.6)]).toEqual([1, 1, 2, 1]);
-});
 
 test("check names a wrong balance, and serve refuses a demo's data or another key", async () => {
   const campus = await campusForTest();

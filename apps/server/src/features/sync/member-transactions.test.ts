@@ -5,6 +5,12 @@ import { postPoints } from '../points/index.ts';
 import { MEMBER_STATE } from './member-changes.ts';
 import { changeMembersAsRead } from './member-transactions.ts';
 
+const read = ({ context }) =>
+  context.db.read
+    .selectFrom('members')
+    .select(['id', ...MEMBER_STATE])
+    .execute();
+
 test.each([
   ['nothing happened', () => undefined, 'new', { locked: [false], balance: 10 }],
   ['they were paid', (member) => member.grant(100), 'new', { locked: [false, true], balance: 110 }],
@@ -18,11 +24,6 @@ test.each([
 ])('paying a member who was read without a lock, when %s', async (_, meanwhile, refId, expected) => {
   const campus = await campusForTest();
   const member = await campus.member();
-  const read = () =>
-    campus.context.db.read
-      .selectFrom('members')
-      .select(['id', ...MEMBER_STATE])
-      .execute();
   async function pay(asRead, reference) {
     const locked = [];
     await changeMembersAsRead(campus.context, asRead, async (changes) => {
@@ -32,8 +33,19 @@ test.each([
     });
     return locked;
   }
-  await pay(await read(), 'old');
-  const asRead = await read();
+  await pay(await read(campus), 'old');
+  const asRead = await read(campus);
   await meanwhile(member);
   expect({ locked: await pay(asRead, refId), balance: await member.balance() }).toEqual(expected);
+});
+
+test('of two readings of one member, the older one never gives the answer', async () => {
+  const campus = await campusForTest();
+  const member = await campus.member();
+  const [older] = await read(campus);
+  await member.grant(100);
+  const [newer] = await read(campus);
+  const balanceFrom = (...readings) =>
+    changeMembersAsRead(campus.context, readings, (changes) => changes.member(member.id).balance);
+  expect([await balanceFrom(older, newer), await balanceFrom(newer, older)]).toEqual([100, 100]);
 });

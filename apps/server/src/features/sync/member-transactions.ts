@@ -25,8 +25,11 @@ const REPLACING = sql`on conflict (member_id, collection, id) do update set
 
 function statementsOf(changes: MemberChanges): Statement[] {
   const { db } = changes.context;
-  const changed = [...changes.members.values()].filter((member) => member.version !== member.read_version);
-  if (changed.length === 0) return [];
+  // Without a lock, even work that changed nothing has answered from what was read, so that is checked too.
+  const members = [...changes.members.values()].filter(
+    (member) => !changes.isLocked || member.version !== member.read_version,
+  );
+  if (members.length === 0) return [];
   const rows = insertion(db, 'member_rows', MEMBER_ROW_COLUMNS, [...changes.rows.values()]);
   return [
     // On either engine, dividing by zero fails the transaction: here, if a member has changed since being read.
@@ -34,7 +37,7 @@ function statementsOf(changes: MemberChanges): Statement[] {
         record_day = found.record_day, record_slots = found.record_slots
       from (
         select given.*, m.version = given.read_version as is_as_read
-        from ${db.given<Record<keyof typeof STATE_COLUMNS, unknown>>(STATE_COLUMNS, changed)} cross join members as m
+        from ${db.given<Record<keyof typeof STATE_COLUMNS, unknown>>(STATE_COLUMNS, members)} cross join members as m
         where m.id = given.id order by m.id ${db.lockingRows}
       ) as found where members.id = found.id`,
     changes.mayReplace ? sql`${rows} ${REPLACING}` : rows,

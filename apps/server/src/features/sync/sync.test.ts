@@ -5,10 +5,13 @@ import { ledger } from '@campus/contract/points';
 import { measurements } from '@campus/contract/records';
 import { sync, SYNC_PROTOCOL } from '@campus/contract/sync';
 import { DAY, HOUR, MINUTE } from '@campus/domain/time';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { startTestCampus, testProfile, type TestCampus } from '../../testing/campus.ts';
 import { openDevice } from '../../testing/device.ts';
 import { changeMembers } from './index.ts';
+import { applyPushes } from './push.ts';
+
+vi.mock('./push.ts', { spy: true });
 
 let campus: TestCampus;
 beforeAll(async () => void (campus = await startTestCampus()));
@@ -198,4 +201,13 @@ test('a record with the longest id earns its points', async () => {
   const member = await campus.member();
   const record = weight(70, { loggedAt: campus.clock.now() });
   expect(await send(member, [change(1, record, { id: 'x'.repeat(160) })])).toMatchObject({ balance: 2 });
+});
+
+test('a repeat that is overtaken by its first sending still brings the points', async () => {
+  const member = await campus.member();
+  const { cursor } = await send(member, []);
+  const save = () => send(member, [change(1, weight(70, { loggedAt: campus.clock.now() }))], { cursor });
+  vi.mocked(applyPushes).mockImplementationOnce((...repeat) => save().then(() => applyPushes(...repeat)));
+  const { balance, rows } = await save();
+  expect([balance, rows.filter(({ collection }) => collection === ledger.name).length]).toEqual([2, 1]);
 });

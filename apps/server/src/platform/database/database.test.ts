@@ -29,6 +29,23 @@ test('a statement that was sent ahead and fails takes its whole transaction back
   expect(await ids()).toEqual([4]);
 });
 
+test('a transaction whose work ignores a failed statement is not reported as committed', async () => {
+  const { db, ids } = await open();
+  const failing = db.write(async (tx) => {
+    for (const id of [1, 1])
+      await sql`insert into notes (id) values (${id})`.execute(tx).catch(() => undefined);
+  });
+  await expect(failing).rejects.toThrow(/unique/i);
+  expect(await ids()).toEqual([]);
+});
+
+test('a statement that comes after its transaction has ended does not run', async () => {
+  const { db, ids } = await open();
+  const ended = await db.write(async (tx) => tx);
+  await expect(sql`insert into notes (id) values (1)`.execute(ended)).rejects.toThrow('has ended');
+  expect(await ids()).toEqual([]);
+});
+
 test('given rows arrive as they were', async () => {
   const { db } = await open();
   const piece = fc.constantFrom(

@@ -44,7 +44,22 @@ export async function transact<Result>(
   { dialect, begin, pipeline, onEnding }: Link,
   work: (tx: Sql) => Promise<Result>,
 ): Promise<Result> {
-  const connection = asConnection(pipeline);
+  const failures: unknown[] = [];
+  const sent: Promise<unknown>[] = [];
+  let hasEnded = false;
+  function sender<Row>(statement: CompiledQuery): Promise<QueryResult<Row>> {
+    // The connection may be in another transaction by now.
+    if (hasEnded) throw new Error('This transaction has ended.');
+    const answer = pipeline<Row>(statement);
+    sent.push(
+      answer.then(
+        () => undefined,
+        (error: unknown) => failures.push(error),
+      ),
+    );
+    return answer;
+  }
+  const connection = asConnection(sender);
   const tx = new Kysely<Tables>({
     dialect: {
       createDriver: () =>
@@ -55,18 +70,12 @@ export async function transact<Result>(
       createIntrospector: (db) => dialect.createIntrospector(db),
     },
   });
-  const failures: unknown[] = [];
-  const sent: Promise<unknown>[] = [];
-  function sender<Row>(statement: CompiledQuery<Row>): Promise<QueryResult<Row>> {
-    const answer = pipeline<Row>(statement);
-    sent.push(answer.catch((error: unknown) => failures.push(error)));
-    return answer;
-  }
   senders.set(tx, sender);
 
   void sender(CompiledQuery.raw(begin));
   const [outcome] = await Promise.allSettled([Promise.try(work, tx)]);
   void sender(CompiledQuery.raw(outcome.status === 'fulfilled' ? 'commit' : 'rollback'));
+  hasEnded = true;
   onEnding?.();
   await Promise.all(sent);
   // The first failure of a statement is the cause of any other.
