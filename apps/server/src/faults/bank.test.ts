@@ -16,6 +16,7 @@ import { addCrowd } from '../testing/crowd.ts';
 import {
   campusForTest,
   offer,
+  ON_POSTGRES,
   outcome,
   publishCoupon,
   publishMission,
@@ -26,7 +27,6 @@ import { BankBooks, MISSION_POINTS } from './testing/bank-books.ts';
 import { commitThroughWrite } from './testing/commit-through-write.ts';
 import { save } from './testing/saving.ts';
 
-const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const OPERATIONS = SOAK ? 100_000 : 1500;
 const [AT_ONCE, MEMBERS, COST] = [16, 12, 6];
 const REFUSALS = ['not_enough_points', 'out_of_stock'];
@@ -53,7 +53,7 @@ async function runBank(operations: number, weaken = (_db: Database): unknown => 
   });
   const [clerk, members] = [await campus.staff('clerk', 'cafe'), await addCrowd(campus.context, MEMBERS)];
   const servers = [await openServer(campus, clock, weaken)];
-  if (onPostgres) servers.push(await openServer(campus, clock, weaken));
+  if (ON_POSTGRES) servers.push(await openServer(campus, clock, weaken));
   const [recent, missionDays] = [[], new Set()];
 
   async function operate(step: number): Promise<unknown> {
@@ -143,7 +143,7 @@ function withoutVersionCheck(db: Database): void {
 
 /** A write's statements still run in order, but each commits by itself. */
 function withoutTransactions(db: Database): void {
-  const dialect = new (onPostgres ? PostgresDialect : SqliteDialect)({});
+  const dialect = new (ON_POSTGRES ? PostgresDialect : SqliteDialect)({});
   withoutVersionCheck(db);
   commitThroughWrite(db);
   db.write = (work) => {
@@ -157,12 +157,17 @@ function withoutTransactions(db: Database): void {
   };
 }
 
+test('the bank test fails without the version check', async () => {
+  const { problems } = await runBank(600, withoutVersionCheck);
+  expect(problems).not.toEqual([]);
+});
+
 test('the bank test fails without transactions', async () => {
   const { problems } = await runBank(600, withoutTransactions);
   expect(problems).not.toEqual([]);
 });
 
-test.skipIf(!onPostgres)('the bank test fails without row locks', async () => {
+test.skipIf(!ON_POSTGRES)('the bank test fails without row locks', async () => {
   const { problems } = await runBank(600, (db) => {
     withoutVersionCheck(db);
     db.forUpdate = (query) => query;

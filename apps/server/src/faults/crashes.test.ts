@@ -3,13 +3,12 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { seededRandom } from '../platform/random.ts';
 import { addCrowd } from '../testing/crowd.ts';
-import { campusForTest, SOAK } from '../testing/index.ts';
+import { campusForTest, ON_POSTGRES, SOAK } from '../testing/index.ts';
 import { startPostgres } from '../testing/postgres-server.ts';
 import { realCampus } from '../testing/real-campus.ts';
 import { startServe } from '../testing/server-process.ts';
 import { startHastyServer, Writers } from './testing/writers.ts';
 
-const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
 const LOST = 'an acknowledged record is lost';
 const random = seededRandom(9);
 
@@ -47,10 +46,10 @@ test('the kill test fails on a server that answers before its commit', async () 
 // A killed process leaves its writes in the system's cache, so only this setting guards against a power cut.
 test('a commit waits for the disk', async () => {
   const { writer } = (await campusForTest()).context.db;
-  const { rows } = await (onPostgres ? sql`show synchronous_commit` : sql`pragma synchronous`).execute(
+  const { rows } = await (ON_POSTGRES ? sql`show synchronous_commit` : sql`pragma synchronous`).execute(
     writer,
   );
-  expect(rows).toEqual([onPostgres ? { synchronous_commit: 'on' } : { synchronous: 2 }]);
+  expect(rows).toEqual([ON_POSTGRES ? { synchronous_commit: 'on' } : { synchronous: 2 }]);
 });
 
 /** One server process lives through all of it. */
@@ -72,7 +71,7 @@ async function restartDatabase(modes: ('fast' | 'immediate')[], settings = {}): 
   return campus.with((context) => writers.problems(context));
 }
 
-test.skipIf(!onPostgres)(
+test.skipIf(!ON_POSTGRES)(
   'a database that stops or crashes under writes gives a clear error, and loses nothing',
   async () => {
     const modes = Array.from({ length: SOAK ? 20 : 2 }, (_, round) => (round % 2 ? 'fast' : 'immediate'));
@@ -80,7 +79,7 @@ test.skipIf(!onPostgres)(
   },
 );
 
-test.skipIf(!onPostgres)('the restart test fails if commits do not wait for the log', async () =>
+test.skipIf(!ON_POSTGRES)('the restart test fails if commits do not wait for the log', async () =>
   expect(
     await restartDatabase(['immediate', 'immediate'], { PGOPTIONS: '-c synchronous_commit=off' }),
   ).toContain(LOST),

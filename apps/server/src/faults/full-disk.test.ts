@@ -7,7 +7,7 @@ import { sql } from 'kysely';
 import { expect, onTestFinished, test, type TestContext } from 'vitest';
 import { nodeSqliteConnection } from '../platform/database/sqlite-connection.ts';
 import { addCrowd } from '../testing/crowd.ts';
-import { campusForTest } from '../testing/index.ts';
+import { campusForTest, ON_POSTGRES } from '../testing/index.ts';
 import { startPostgres } from '../testing/postgres-server.ts';
 import { realCampus } from '../testing/real-campus.ts';
 import { httpApi, startServe } from '../testing/server-process.ts';
@@ -15,12 +15,10 @@ import { weight } from './testing/saving.ts';
 import { smallDisk } from './testing/small-disk.ts';
 import { startHastyServer, Writers } from './testing/writers.ts';
 
-const onPostgres = Boolean(process.env.TEST_DATABASE_URL);
-
 /** The data folder and the database share one disk, which fills while the real server runs. */
 async function serveOnSmallDisk(testContext: TestContext, start = startServe) {
-  const disk = smallDisk(testContext, onPostgres ? 128 : 32);
-  const postgres = onPostgres ? await startPostgres(disk.path) : undefined;
+  const disk = smallDisk(testContext, ON_POSTGRES ? 128 : 32);
+  const postgres = ON_POSTGRES ? await startPostgres(disk.path) : undefined;
   onTestFinished(() => postgres?.remove());
   const campus = await realCampus(postgres?.url, { DATA_DIR: join(disk.path, 'data') });
   const members = await campus.with((context) => addCrowd(context, 4));
@@ -55,7 +53,7 @@ test("the server's full disk gives a clear error, leaves reading alone, and reco
   expect(await problems()).toEqual([]);
 });
 
-test.skipIf(onPostgres)(
+test.skipIf(ON_POSTGRES)(
   'the full disk loses records on a server that answers before its commit',
   async (testContext) => {
     const { disk, url, writers, problems } = await serveOnSmallDisk(testContext, startHastyServer);
@@ -97,7 +95,7 @@ async function fillDevice(testContext: TestContext, weaken = (query) => query) {
   return { disk, store, engine, held };
 }
 
-test.skipIf(onPostgres)('a device keeps its queue while the server is full', async () => {
+test.skipIf(ON_POSTGRES)('a device keeps its queue while the server is full', async () => {
   const campus = await campusForTest();
   const { store, engine } = await (await campus.member()).device();
   await store.write(measurements, records('r', 200));
@@ -111,7 +109,7 @@ test.skipIf(onPostgres)('a device keeps its queue while the server is full', asy
   ]);
 });
 
-test.skipIf(onPostgres)(
+test.skipIf(ON_POSTGRES)(
   "a device's full disk stores no part of a save or a sync, and recovers",
   async (testContext) => {
     const { disk, store, engine, held } = await fillDevice(testContext);
@@ -122,7 +120,7 @@ test.skipIf(onPostgres)(
   },
 );
 
-test.skipIf(onPostgres)(
+test.skipIf(ON_POSTGRES)(
   "a device's full disk stores half a save that commits row by row",
   async (testContext) => {
     const { held } = await fillDevice(testContext, (query) => async (text, values) => {

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { expect, test } from 'vitest';
 import { findProblems } from '../features/operations/index.ts';
-import { campusForTest, SOAK } from '../testing/index.ts';
+import { campusForTest, ON_POSTGRES, SOAK } from '../testing/index.ts';
 import { PROTECTIONS, simulate } from './testing/simulation.ts';
 
-const SEEDS = SOAK ? (process.env.TEST_DATABASE_URL ? 1000 : 10_000) : 25;
+const SEEDS = SOAK ? (ON_POSTGRES ? 1000 : 10_000) : 25;
 const SEEDS_PER_CAMPUS = 250;
 
 /** No process dies here, so waiting for the disk would only cost time. */

@@ -6,12 +6,12 @@ import { expect, test } from 'vitest';
 import { storeMission } from '../features/missions/index.ts';
 import { findProblems } from '../features/operations/index.ts';
 import { addCrowd } from '../testing/crowd.ts';
-import { walk } from '../testing/index.ts';
+import { ON_POSTGRES, walk } from '../testing/index.ts';
 import { realCampus } from '../testing/real-campus.ts';
 import { httpApi } from '../testing/server-process.ts';
 import { save } from './testing/saving.ts';
 
-test.skipIf(!process.env.TEST_DATABASE_URL)(
+test.skipIf(!ON_POSTGRES)(
   'two servers share sign-ins, and killing either during a close pays nobody twice',
   async () => {
     const [campus, participants] = [await realCampus(), 4000];

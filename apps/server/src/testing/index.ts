@@ -57,6 +57,7 @@ export const upload = (campus: TestCampus, headers: object, url: string, payload
     headers: { ...headers, 'content-type': 'application/octet-stream' },
   });
 
+export const ON_POSTGRES = Boolean(process.env.TEST_DATABASE_URL);
 export const SOAK = process.env.SOAK === '1';
 
 /** Settings for a test that sends more than a member may, on a clock that stands still. */

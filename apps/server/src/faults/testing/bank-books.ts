@@ -1,7 +1,7 @@
 import { ledger } from '@campus/contract/points';
-import { EARNING_RECORDS_PER_DAY } from '@campus/domain/points';
 import { findProblems } from '../../features/operations/index.ts';
 import type { Context } from '../../platform/context.ts';
+import { hasOverpaidDay } from './saving.ts';
 
 export const MISSION_POINTS = 8;
 
@@ -55,12 +55,7 @@ export class BankBooks {
         ({ member_id, ref_id, delta }) => `${member_id}/${ref_id} ${delta}`,
         this.checkIns.values().map((key) => `${key} ${MISSION_POINTS}`),
       ),
-      'a day pays for five records at most': Map.groupBy(
-        entries.get('record') ?? [],
-        ({ member_id, day }) => member_id + day,
-      )
-        .values()
-        .every(({ length }) => length <= EARNING_RECORDS_PER_DAY),
+      'a day pays for five records at most': !(await hasOverpaidDay(context)),
     };
     return [...Object.keys(rules).filter((rule) => !rules[rule]), ...(await findProblems(context))];
   }

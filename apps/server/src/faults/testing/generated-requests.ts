@@ -44,7 +44,7 @@ function operationsIn({ paths }) {
  */
 export async function exercise(
   campus: TestCampus,
-  { seed = 1, perOperation = 20, oddValues = ODD_VALUES, oddBodies = ODD_BODIES },
+  { seed = 1, perOperation, oddValues = ODD_VALUES, oddBodies = ODD_BODIES },
 ): Promise<Exchange[]> {
   const random = seededRandom(seed);
   const signIn = await prepareCampus(campus);

@@ -1,6 +1,8 @@
 import type { Api } from '@campus/contract';
 import { measurements } from '@campus/contract/records';
 import { sync, SYNC_PROTOCOL } from '@campus/contract/sync';
+import { EARNING_RECORDS_PER_DAY } from '@campus/domain/points';
+import type { Context } from '../../platform/context.ts';
 
 let entry = 0;
 
@@ -25,3 +27,10 @@ export const save = (api: Api, accountId: string, ids: string[], loggedAt?: numb
       })),
     },
   });
+
+export async function hasOverpaidDay({ db }: Context): Promise<boolean> {
+  const paid = await db.read.selectFrom('ledger').selectAll().where('reason', '=', 'record').execute();
+  return Map.groupBy(paid, ({ member_id, day }) => member_id + day)
+    .values()
+    .some(({ length }) => length > EARNING_RECORDS_PER_DAY);
+}

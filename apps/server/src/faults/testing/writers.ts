@@ -1,13 +1,12 @@
 import { join } from 'node:path';
 import { measurements } from '@campus/contract/records';
-import { EARNING_RECORDS_PER_DAY } from '@campus/domain/points';
 import { findProblems } from '../../features/operations/index.ts';
 import type { Context } from '../../platform/context.ts';
 import { seededRandom } from '../../platform/random.ts';
 import type { CrowdMember } from '../../testing/crowd.ts';
 import { outcome } from '../../testing/index.ts';
 import { httpApi, startProcess } from '../../testing/server-process.ts';
-import { save } from './saving.ts';
+import { hasOverpaidDay, save } from './saving.ts';
 
 export const startHastyServer = (env) =>
   startProcess([join(import.meta.dirname, 'hasty-server.ts')], { ...env, HOST: '127.0.0.1' });
@@ -44,22 +43,17 @@ export class Writers {
   }
 
   async problems(context: Context): Promise<string[]> {
-    const { read } = context.db;
-    const rows = await read
+    const rows = await context.db.read
       .selectFrom('member_rows')
       .select(['id', 'data'])
       .where('collection', '=', measurements.name)
       .execute();
     const stored = new Set(rows.filter(({ id, data }) => JSON.parse(data).note === id).map(({ id }) => id));
-    const days = Map.groupBy(
-      await read.selectFrom('ledger').selectAll().execute(),
-      ({ member_id, day }) => member_id + day,
-    );
     return [
       this.acknowledged.some((id) => !stored.has(id)) && 'an acknowledged record is lost',
       this.unanswered.values().some((ids) => new Set(ids.map((id) => stored.has(id))).size > 1) &&
         'a request is half stored',
-      days.values().some(({ length }) => length > EARNING_RECORDS_PER_DAY) && 'a repeat was paid',
+      (await hasOverpaidDay(context)) && 'a day paid for too many records',
       ...(await findProblems(context)),
     ].filter(Boolean);
   }
