@@ -1,5 +1,6 @@
 import { ledger } from '@campus/contract/points';
 import { findProblems } from '../../features/operations/index.ts';
+import { deliverWaitingRows } from '../../features/sync/index.ts';
 import type { Context } from '../../platform/context.ts';
 import { hasOverpaidDay } from './saving.ts';
 
@@ -30,10 +31,17 @@ export class BankBooks {
 
     const balances = new Map<string, number>();
     let wasOverdrawn = false;
-    for (const row of (await all('member_rows'))
+    await deliverWaitingRows(
+      context,
+      (await all('members')).map(({ id }) => id),
+    );
+    const seen = (await all('member_rows'))
       .filter(({ collection }) => collection === ledger.name)
-      .sort((a, b) => a.version - b.version)) {
-      balances.set(row.member_id, (balances.get(row.member_id) ?? 0) + JSON.parse(row.data).delta);
+      .map(({ member_id, version, data }) => ({ member_id, version, ...JSON.parse(data) }));
+    // A payout's version tells when it was delivered, not when it was paid.
+    const place = ({ reason, version }) => (reason === 'mission' ? 0 : version);
+    for (const row of seen.sort((a, b) => a.createdAt - b.createdAt || place(a) - place(b))) {
+      balances.set(row.member_id, (balances.get(row.member_id) ?? 0) + row.delta);
       wasOverdrawn ||= balances.get(row.member_id) < 0;
     }
 

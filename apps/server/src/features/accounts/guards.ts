@@ -11,7 +11,7 @@ import { signInCookie } from '../../platform/http/cookies.ts';
 import type { Guards } from '../../platform/http/endpoint.ts';
 import { hashToken } from '../../platform/secrets.ts';
 import { memberPace, storageLimit } from '../allowances/index.ts';
-import type { MemberState } from '../sync/index.ts';
+import { deliverWaitingRows, type MemberState } from '../sync/index.ts';
 import { stateOf, type Member } from './members.ts';
 import { IDLE_LIMITS } from './sessions.ts';
 
@@ -41,12 +41,13 @@ type Found = Pick<
 > &
   Pick<Member, 'email' | 'stored_bytes'> &
   MemberState &
-  Pick<Tables['campus_state'], 'epoch' | 'published_version'>;
+  Pick<Tables['campus_state'], 'epoch' | 'published_version'> & { has_waiting_rows: 1 | null };
 
 async function findSessions({ db }: Context, hashes: string[]): Promise<(Found | undefined)[]> {
   const { rows } = await sql<Found>`
     select s.id, s.token_hash, s.member_id, s.device_kind, s.last_seen_at, m.email, m.balance, m.stored_bytes, m.version,
-      m.record_day, m.record_slots, m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version
+      m.record_day, m.record_slots, m.onboarded_at, m.deletion_requested_at, c.epoch, c.published_version,
+      (select 1 from waiting_rows as w where w.member_id = m.id limit 1) as has_waiting_rows
     from ${db.given(
       { hash: 'text' },
       hashes.map((hash) => ({ hash })),
@@ -83,10 +84,20 @@ export function memberGuards(context: Context): Pick<Guards, 'account' | 'member
   const keepPace = memberPace(context);
   const find = batched((hashes: string[]) => findSessions(context, hashes), { maxWeight: 500 });
   const touch = batched((sessions: Found[]) => markSeen(context, sessions), { maxWeight: 500 });
+  const deliver = batched((ids: string[]) => deliverWaitingRows(context, ids), { maxWeight: 500 });
+
+  async function findUpToDate(hash: string): Promise<Found | undefined> {
+    const session = await find(hash);
+    if (!session?.has_waiting_rows) return session;
+    await deliver(session.member_id).catch((err: unknown) =>
+      context.log.warn({ err }, 'could not deliver waiting rows'),
+    );
+    return find(hash);
+  }
 
   async function account(request: FastifyRequest): Promise<MemberCaller> {
     const token = request.headers.authorization?.match(/^Bearer (.+)$/i)?.[1] ?? cookie.read(request);
-    const session = token ? await find(hashToken(token)) : undefined;
+    const session = token ? await findUpToDate(hashToken(token)) : undefined;
     const idle = context.wallClock.now() - (session?.last_seen_at ?? 0);
     if (!session || idle > IDLE_LIMITS[session.device_kind])
       throw new ApiError(401, 'signed_out', 'Sign in to continue.');

@@ -3,42 +3,51 @@ import { missionDays, missionPayout } from '@campus/domain/missions';
 import { dayInZone } from '@campus/domain/time';
 import type { Context } from '../../platform/context.ts';
 import { postPoints, type Posting } from '../points/index.ts';
-import { changeMembers } from '../sync/index.ts';
+import { changeMembersAsRead, MEMBER_STATE, type MemberState } from '../sync/index.ts';
 import { definitionOf, publishProgress, type MissionRow } from './records.ts';
 
 /** Small enough that other requests get their turn between commits. */
-const MEMBERS_PER_COMMIT = 400;
+const MEMBERS_PER_COMMIT = 100;
 
-/** The ledger takes one payout per member and mission, so a close that repeats or overlaps pays once. */
-async function payEveryone(context: Context, row: MissionRow): Promise<void> {
-  const mission = definitionOf(row);
+type Participant = MemberState & { days_met: number };
+
+async function* participantsOf({ db }: Context, missionId: string): AsyncGenerator<Participant[]> {
   for (let after: string | undefined = ''; after !== undefined; await setImmediate()) {
-    const batch: { member_id: string; days_met: number }[] = await context.db.read
+    const group: Participant[] = await db.read
       .selectFrom('participations')
-      .select(['member_id', 'days_met'])
-      .where('mission_id', '=', row.id)
+      .innerJoin('members', 'members.id', 'member_id')
+      .select(['id', 'days_met', ...MEMBER_STATE])
+      .where('mission_id', '=', missionId)
       .where('member_id', '>', after)
       .orderBy('member_id')
       .limit(MEMBERS_PER_COMMIT)
       .execute();
-    const postings = batch.map(({ member_id, days_met }): Posting => ({
-      memberId: member_id,
-      reason: 'mission',
-      refId: row.id,
-      delta: missionPayout(mission.maxPoints, days_met, missionDays(mission)),
-      label: mission.title,
-    }));
-    await changeMembers(
-      context,
-      postings.map(({ memberId }) => memberId),
-      (changes) =>
-        postPoints(
-          changes,
-          postings.filter(({ memberId }) => changes.members.has(memberId)),
-        ),
-    );
-    after = batch.at(-1)?.member_id;
+    yield group;
+    after = group.at(-1)?.id;
   }
+}
+
+/** The ledger takes one payout per member and mission, so a close that repeats or overlaps pays once. */
+async function payEveryone(context: Context, row: MissionRow): Promise<void> {
+  const mission = definitionOf(row);
+  const payoutFor = ({ id, days_met }: Participant): Posting => ({
+    memberId: id,
+    reason: 'mission',
+    refId: row.id,
+    delta: missionPayout(mission.maxPoints, days_met, missionDays(mission)),
+    label: mission.title,
+  });
+  const groups = participantsOf(context, row.id);
+  async function payGroups(): Promise<void> {
+    for await (const group of groups) {
+      await changeMembersAsRead(context, group, (changes) => {
+        changes.table = 'waiting_rows';
+        return postPoints(changes, group.filter(({ id }) => changes.members.has(id)).map(payoutFor));
+      });
+    }
+  }
+  // One group is prepared while another is in the database.
+  await Promise.all([payGroups(), payGroups()]);
 }
 
 export async function closeDueMissions(context: Context): Promise<void> {

@@ -1,4 +1,5 @@
 import { checkIn, formTeam, getTeams, joinMission, joinTeam, missions } from '@campus/contract/missions';
+import { ledger } from '@campus/contract/points';
 import { DAY, dayInZone } from '@campus/domain/time';
 import { expect, test } from 'vitest';
 import { campusForTest, outcome, publishMission } from '../../testing/index.ts';
@@ -22,12 +23,16 @@ test('a close that runs late, and twice at once, pays once; a zero payout writes
   campus.clock.advance(2 * DAY);
   await closeDueMissions(campus.context);
   expect(await keen.balance()).toBe(0);
+  const device = await keen.device();
+  await device.sync();
   campus.clock.advance(20 * DAY);
   await Promise.all([closeDueMissions(campus.context), closeDueMissions(campus.context)]);
   expect(await campus.context.db.read.selectFrom('ledger').select(['member_id', 'delta']).execute()).toEqual([
     { member_id: keen.id, delta: 63 },
   ]);
-  expect([await keen.balance(), await report(campus, keen)]).toEqual([63, 'mission_ended']);
+  await Promise.all([device.sync(), (await keen.device()).sync()]);
+  expect(await device.store.list(ledger)).toMatchObject([{ data: { reason: 'mission', delta: 63 } }]);
+  expect([device.store.state.balance, await report(campus, keen)]).toEqual([63, 'mission_ended']);
 });
 
 test('drafts are unseen, and terms lock at the first join', async () => {

@@ -51,6 +51,8 @@ export class MemberChanges {
   readonly statements: Statement[] = [];
   /** False while every row is known to be new, which makes for a cheaper insert. */
   mayReplace = false;
+  /** Adding a row for everybody at once would rewrite most of the indexes of `member_rows`, so such rows wait. */
+  table: 'member_rows' | 'waiting_rows' = 'member_rows';
 
   constructor(context: Context, members: readonly MemberState[], lockedIn?: Sql) {
     this.context = context;

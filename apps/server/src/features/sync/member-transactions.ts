@@ -30,7 +30,7 @@ function statementsOf(changes: MemberChanges): Statement[] {
     (member) => !changes.isLocked || member.version !== member.read_version,
   );
   if (members.length === 0) return [];
-  const rows = insertion(db, 'member_rows', MEMBER_ROW_COLUMNS, [...changes.rows.values()]);
+  const rows = insertion(db, changes.table, MEMBER_ROW_COLUMNS, [...changes.rows.values()]);
   return [
     // On either engine, dividing by zero fails the transaction: here, if a member has changed since being read.
     sql`update members set version = found.version / cast(found.is_as_read as integer), balance = found.balance,

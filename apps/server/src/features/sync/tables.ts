@@ -28,6 +28,8 @@ export interface Receipt {
 declare module '../../platform/database/tables.ts' {
   interface Tables {
     member_rows: MemberRow;
+    /** Moved to `member_rows` at their member's next request. */
+    waiting_rows: MemberRow;
     published_rows: StoredRow;
     /** Outcomes that depended on the server's clock, which a repeat of the entry could not work out again. */
     sync_receipts: Receipt;
