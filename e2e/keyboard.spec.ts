@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { button, DESKTOP, expect, field, sees, test } from './support/index.ts';
+import { button, DESKTOP, expect, field, sees, signIn, test } from './support/index.ts';
 
 /** Tabs to the control. Every stop on the way must be on show, with a ring around it. */
 async function tabTo(page: Page, control: Locator): Promise<void> {
@@ -9,8 +9,8 @@ async function tabTo(page: Page, control: Locator): Promise<void> {
     await page.keyboard.press('Tab');
     const fault = await page.evaluate(() => {
       const stop = document.activeElement;
-      // A date field's picker button draws its own ring.
-      if (stop.matches('body, input[type=date], input[type=time]')) return '';
+      // A date field's picker button draws its own ring, and a lesson's frame is only read.
+      if (stop.matches('body, iframe, input[type=date], input[type=time]')) return '';
       const isSeen = getComputedStyle(stop).outlineStyle === 'solid' && !stop.closest('[aria-hidden=true]');
       return isSeen ? '' : stop.outerHTML.slice(0, 200);
     });
@@ -19,11 +19,7 @@ async function tabTo(page: Page, control: Locator): Promise<void> {
   throw new Error(`Tab never reached ${control}`);
 }
 
-test('a member signs in, records, undoes, plans, answers and compares by keyboard alone', async ({
-  campus,
-  device,
-}) => {
-  const page = await device(DESKTOP);
+function keyboardOf(page: Page) {
   const keys = async (...names: string[]) => {
     for (const name of names) await page.keyboard.press(name);
   };
@@ -34,6 +30,15 @@ test('a member signs in, records, undoes, plans, answers and compares by keyboar
     ).then(() => keys(key));
   const write = (name: string, text: string) =>
     tabTo(page, field(page, name)).then(() => page.keyboard.type(text));
+  return { keys, use, write };
+}
+
+test('a member signs in, records, undoes, plans, answers and compares by keyboard alone', async ({
+  campus,
+  device,
+}) => {
+  const page = await device(DESKTOP);
+  const { keys, use, write } = keyboardOf(page);
   const radio = (name: string) => page.getByRole('radio', { name, exact: true });
   const title = (name: string) => page.getByRole('heading', { level: 1, name });
 
@@ -104,4 +109,46 @@ test('a member signs in, records, undoes, plans, answers and compares by keyboar
   await use(/^Cola → Water/);
   await use('Stop comparing');
   await expect(button(page, 'Stop comparing')).toHaveCount(0);
+});
+
+test.describe(() => {
+  test.use({ demoOptions: { empty: false } });
+
+  test('a member checks in, learns, redeems, adds a checkup and exports by keyboard alone', async ({
+    campus,
+    device,
+  }) => {
+    const page = await device(DESKTOP);
+    const { use, write } = keyboardOf(page);
+    const link = (name: string) => page.getByRole('link', { name }).last();
+    await signIn(page, campus, 'member@example.edu');
+
+    await use(/^Check in/);
+    await write('Today’s total', '45\n');
+    await sees(page, 'Done today');
+
+    await use('Campus');
+    await use(link('Coupons'));
+    await use('Redeem: Soy milk');
+    await use(/^Redeem for/);
+    await use('Mark used');
+    await use('Yes, it is used');
+    await sees(page, /^Used$/);
+
+    await page.goto('/lessons/starter-activity-1');
+    await use('Take the quiz');
+    await use(page.getByRole('radio', { name: '120' }), 'ArrowDown');
+    await use('Complete the lesson');
+    await sees(page, 'Lesson complete');
+
+    await page.goto('/checkups');
+    await use('Add manually');
+    await write('Fasting glucose', '96\n');
+    await sees(page, 'Back in range');
+
+    await page.goto('/settings');
+    await use(link('Privacy'));
+    const [download] = await Promise.all([page.waitForEvent('download'), use('Download my data')]);
+    expect(download.suggestedFilename()).toBe('campus-health.zip');
+  });
 });

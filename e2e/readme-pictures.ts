@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import config from './playwright.config.ts';
 import { NOON_ZONE, startDemo } from './support/campus.ts';
-import { field, follow, press, sees, signIn } from './support/index.ts';
+import { field, follow, press, signIn } from './support/index.ts';
 import { tap } from './support/screens.ts';
 
 const campus = await startDemo({ empty: false });
@@ -17,6 +17,7 @@ try {
     timezoneId: NOON_ZONE,
     deviceScaleFactor: 2,
   });
+  const sees = (text: string) => page.getByText(text).first().waitFor();
   const photograph = (name: string) =>
     page.screenshot({
       path: join(import.meta.dirname, `../.cache/readme/${name}.png`),
@@ -27,13 +28,13 @@ try {
   await signIn(page, campus, 'member@example.edu');
   await page.getByRole('checkbox', { name: /^Swap/ }).click();
   await page.getByRole('checkbox', { name: /^Swap/, checked: true }).waitFor();
-  await sees(page, 'Lesson of the day');
-  await sees(page, 'This week');
+  await sees('Lesson of the day');
+  await sees('This week');
   await photograph('1-home');
 
   await press(page, 'Health');
   await follow(page, 'Fasting glucose');
-  await sees(page, 'What it is');
+  await sees('What it is');
   await photograph('2-checkups');
 
   await page.goto('/simulator');
@@ -42,11 +43,11 @@ try {
     await tap(new RegExp(`^${food}.*GI`))(page);
   }
   for (const name of [/^Run$/, /^Compare$/, /→ Water/]) await tap(name)(page);
-  await sees(page, 'Comparing');
+  await sees('Comparing');
   await photograph('3-simulator');
 
   await page.goto('/missions/walk');
-  await sees(page, 'Code for friends');
+  await sees('Code for friends');
   await photograph('4-mission');
 } finally {
   await browser.close();

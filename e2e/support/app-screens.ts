@@ -100,17 +100,31 @@ export const RECORDS: Screen[] = [
     steps(
       sendFromTheFuture,
       log,
-      type('70'),
+      pick(2),
+      type('100'),
       save,
       tap(/^(Review|확인)$/),
       until('button', /Fix and save|고쳐서/),
     ),
   ],
   [
+    'attention-fixed',
+    '',
+    steps(
+      (page) => page.context().unrouteAll(),
+      sheet(/Fix and save|고쳐서/),
+      type('50'),
+      save,
+      (page) => page.getByText(/Nothing needs|확인할 내용이 없어요/).waitFor(),
+      until('button', /Got it|^확인$/),
+    ),
+  ],
+  [
     'other-tab',
     '',
     async (page) => {
-      await (await page.context().newPage()).goto('/');
+      // The first tab reloads as it hands over.
+      await Promise.all([page.waitForEvent('load'), (await page.context().newPage()).goto('/')]);
       await page.bringToFront();
       await until('button', /Use it here|여기서 사용/)(page);
     },

@@ -74,7 +74,7 @@ export async function signIn(page: Page, campus: Pick<Demo, 'codeFor'>, email: s
   await field(page, 'University e-mail').fill(email);
   await choose(page, /^My own device/);
   await press(page, 'Send me a code');
-  await expect(field(page, 'Code')).toBeVisible();
+  await field(page, 'Code').waitFor();
   await field(page, 'Code').fill(await campus.codeFor(email));
   await press(page, 'Sign in');
 }

@@ -67,7 +67,7 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (
-        icon && isRoomy && <Icon name={icon} color={ink} />
+        icon && (isRoomy || !fill) && <Icon name={icon} color={ink} />
       )}
       <Text color={ink} bold centered>
         {label}

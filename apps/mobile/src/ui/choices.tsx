@@ -215,6 +215,8 @@ export function Chips<Value>({
           key={String(option.value)}
           {...option}
           role="radio"
+          // Three to a row at most, so that none is left alone on the last.
+          style={options.length > 4 ? { minWidth: '26%' } : undefined}
           checked={option.value === value}
           onPress={() => onChange(option.value)}
         />

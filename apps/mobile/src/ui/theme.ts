@@ -1,5 +1,6 @@
 import { palettes, type Color, type Colors } from '@campus/domain/look';
-import { useColorScheme, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { useColorScheme } from './color-scheme';
 import { useTextScale } from './text-scale';
 
 export type { Color } from '@campus/domain/look';

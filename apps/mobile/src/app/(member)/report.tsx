@@ -1,1 +1,1 @@
-export { default } from '@/features/questionnaires/report-screen';
+export { Report as default } from '@/features/questionnaires/routes';

@@ -21,7 +21,7 @@ export async function readAdherence(store: LocalStore, first: IsoDate): Promise<
     taken,
     first,
     { date: localDay(store.now()), time: localTime(store.now()) },
-  );
+  ).sort((a, b) => a.name.localeCompare(b.name));
 }
 
 export function Adherence({ days }: { days: number }): ReactElement {

@@ -60,7 +60,7 @@ export const intensityNames = (): Record<'light' | 'moderate' | 'vigorous', stri
 });
 
 export const formatIn = (stored: number, unit: Unit): string =>
-  `${formatNumber(toShown(stored, unit), 1)} ${unit === 'min' ? t('min', '분') : unit}`;
+  `${formatNumber(toShown(stored, unit), 1)}${unit === 'min' ? t(' min', '분') : ` ${unit}`}`;
 
 export function describeRecord(
   record: Measurement,

@@ -25,7 +25,7 @@ function changeText(record: Measurement, earlier: Measurement[], units: Preferen
 export function Latest({ record, earlier }: { record: Measurement; earlier: Measurement[] }): ReactElement {
   const units = usePreferences();
   const { title, kind } = describeRecord(record, units);
-  const [value = '', ...unit] = title.split(' ');
+  const value = /^[\d.,/]*/.exec(title)?.[0] ?? '';
   const when = formatWhen(record.takenAt, 'moment');
   const change = changeText(record, earlier, units);
   return (
@@ -36,7 +36,7 @@ export function Latest({ record, earlier }: { record: Measurement; earlier: Meas
           {title}
         </Text>
       ) : (
-        <Figure value={value} unit={unit.join(' ')} color={record.type} />
+        <Figure value={value} unit={title.slice(value.length).trim()} color={record.type} />
       )}
       {change && <Caption color="text">{change}</Caption>}
     </Stack>

@@ -1,5 +1,6 @@
 import { ApiError } from '@campus/contract';
 import { measurements } from '@campus/contract/records';
+import type { Measurement } from '@campus/domain/records';
 import type { RefusedEdit } from '@campus/sync';
 import { useState, type ReactElement } from 'react';
 import { usePreferences } from '@/features/accounts';
@@ -15,10 +16,15 @@ function wordsIn(data: unknown): string {
   return [text, name, date].filter((part) => typeof part === 'string').join(' · ');
 }
 
-function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
+function RefusedCard({
+  edit,
+  onFix,
+}: {
+  edit: RefusedEdit;
+  onFix: (record: Measurement) => void;
+}): ReactElement {
   const store = useStore();
   const units = usePreferences();
-  const [fixing, setFixing] = useState(false);
   const record =
     edit.collection === measurements.name ? measurements.schema.safeParse(edit.data).data : undefined;
   const dismiss = (): void => attempt(store.dismiss(edit.entry));
@@ -41,30 +47,33 @@ function RefusedCard({ edit }: { edit: RefusedEdit }): ReactElement {
         detail={record ? formatWhen(record.takenAt, 'fullMoment') : wordsIn(edit.data)}
       />
       <Notice tone="caution" text={reason} />
-      {record && <Button label={t('Fix and save', '고쳐서 저장')} onPress={() => setFixing(true)} />}
+      {record && <Button label={t('Fix and save', '고쳐서 저장')} onPress={() => onFix(record)} />}
       <Button kind="plain" label={t('Discard', '버리기')} onPress={dismiss} />
-      {record && fixing && (
-        <RecordSheet
-          type={record.type}
-          editing={{ id: edit.id, data: record }}
-          onSaved={dismiss}
-          onClose={() => setFixing(false)}
-        />
-      )}
     </Card>
   );
 }
 
 export default function AttentionScreen(): ReactElement {
+  const store = useStore();
   const refused = useRefusedEdits();
+  // The sheet outlives its card, since a fixed reading may need its safety advice.
+  const [fixing, setFixing] = useState<{ edit: RefusedEdit; record: Measurement }>();
   return (
     <Screen title={t('Needs attention', '확인 필요')} parent="/">
       {refused.length === 0 && (
         <EmptyState icon="check" title={t('Nothing needs your attention', '확인할 내용이 없어요')} />
       )}
       {refused.map((edit) => (
-        <RefusedCard key={edit.entry} edit={edit} />
+        <RefusedCard key={edit.entry} edit={edit} onFix={(record) => setFixing({ edit, record })} />
       ))}
+      {fixing && (
+        <RecordSheet
+          type={fixing.record.type}
+          editing={{ id: fixing.edit.id, data: fixing.record }}
+          onSaved={() => attempt(store.dismiss(fixing.edit.entry))}
+          onClose={() => setFixing(undefined)}
+        />
+      )}
     </Screen>
   );
 }

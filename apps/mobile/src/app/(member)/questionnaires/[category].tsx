@@ -1,1 +1,1 @@
-export { default } from '@/features/questionnaires/questionnaire-screen';
+export { Questionnaire as default } from '@/features/questionnaires/routes';

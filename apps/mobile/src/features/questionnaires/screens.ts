@@ -1,0 +1,2 @@
+export { default as QuestionnaireScreen } from './questionnaire-screen';
+export { default as ReportScreen } from './report-screen';
