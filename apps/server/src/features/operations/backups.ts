@@ -44,14 +44,6 @@ export async function writeBackup(context: Context): Promise<string> {
   return path;
 }
 
-/** It loses its name before it is shortened, so that only whole files are named as backups. */
-async function removeExpired(path: string): Promise<void> {
-  const part = path.replace(/\.backup$/, '.backup.part');
-  await rename(path, part);
-  // The server may remove, but not shorten, a backup that was made with sudo or set to read-only.
-  await removeSteadily(part).catch(() => rm(part, { force: true }));
-}
-
 /** One a day, and none older than 14 days, which is what lets a deletion reach every copy within 30. */
 export async function keepBackups(context: Context): Promise<void> {
   if (context.db.name !== 'sqlite' || context.config.demo) return;
@@ -59,7 +51,7 @@ export async function keepBackups(context: Context): Promise<void> {
   let hasRecent = false;
   for (const name of await readdir(folder)) {
     const age = context.wallClock.now() - Date.parse(NAME.exec(name)?.slice(1).join(':') ?? '');
-    if (age > KEPT_FOR) await removeExpired(join(folder, name));
+    if (age > KEPT_FOR) await rm(join(folder, name));
     hasRecent ||= age < DAY && name.endsWith('.backup');
   }
   if (!hasRecent) await writeBackup(context);

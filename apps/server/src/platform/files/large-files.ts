@@ -18,14 +18,12 @@ export async function fillSteadily(path: string, fill: () => Promise<unknown>): 
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }
 
+/** Only for a temporary file, since whoever else reads it would find it cut short. */
 export async function removeSteadily(path: string): Promise<void> {
-  const file = await stat(path).catch(() => undefined);
-  // Shortening a file would also shorten a copy that was made as a hard link.
-  if (file?.nlink === 1) {
-    for (let size = file.size - FREED_AT_ONCE; size > 0; size -= FREED_AT_ONCE) {
-      await truncate(path, size);
-      await setTimeout(FLUSH_EVERY_MS);
-    }
+  const { size } = await stat(path).catch(() => ({ size: 0 }));
+  for (let left = size - FREED_AT_ONCE; left > 0; left -= FREED_AT_ONCE) {
+    await truncate(path, left);
+    await setTimeout(FLUSH_EVERY_MS);
   }
   await rm(path, { force: true });
 }
