@@ -30,7 +30,11 @@ export function readMenu(tables: Table[], chosen: MenuChoices): Menu {
     head.filter(({ cells }) => cells.filter(Boolean).length > 2),
   );
   const [heading] = candidates.toSorted((a, b) => matched(b.cells) - matched(a.cells));
-  if (!heading) throw new UnreadableFile('not_recognised', 'The file has no row of headings. Choose a CSV or xlsx file with columns for name, portion, carbohydrate, sugar, protein and fat.');
+  if (!heading)
+    throw new UnreadableFile(
+      'not_recognised',
+      'The file has no row of headings. Choose a CSV or xlsx file with columns for name, portion, carbohydrate, sugar, protein and fat.',
+    );
   const guess = guessChoices(heading.cells);
   const choices = {
     columns: chosen.columns ?? guess.columns,
