@@ -45,5 +45,5 @@ export const decodeRow = ({ collection, id, stamp, grouping_key, sort, data }: R
 });
 
 /** `decodeRow` as JSON text, so that a page of rows leaves the database as one string. Ids need no escaping. */
-export const rowAsJson = sql<string>`'{"collection":"' || collection || '","id":"' || id || '","stamp":' || stamp
-  || ',"group":"' || grouping_key || '","sort":' || sort || ',"data":' || coalesce(data, 'null') || '}'`;
+export const rowAsJson = sql<string>`concat('{"collection":"', collection, '","id":"', id, '","stamp":', stamp,
+  ',"group":"', grouping_key, '","sort":', sort, ',"data":', coalesce(data, 'null'), '}')`;

@@ -54,8 +54,8 @@ export function syncEndpoint(context: Context): Endpoint {
     const own =
       pushed?.news?.since === from.own
         ? { json: pushed.news.rows.map((row) => JSON.stringify(decodeRow(row))).join(','), reached: head }
-        : await pullOwn(db.read, caller.id, { after: from.own, head, limit });
-    const published = await pullPublished(db.read, { after: from.published, head: heads.published, limit });
+        : await pullOwn(db, caller.id, { after: from.own, head, limit });
+    const published = await pullPublished(db, { after: from.published, head: heads.published, limit });
 
     const reply: Omit<SyncReply, 'rows'> = {
       serverTime: clock.now(),
@@ -65,9 +65,16 @@ export function syncEndpoint(context: Context): Endpoint {
       ...(isStale && { offerAgain: [...deviceCollections.keys()] }),
       outcomes: pushed?.outcomes ?? [],
     };
-    const separator = own.json && published.json ? ',' : '';
+    const separator = own.json.length > 0 && published.json.length > 0 ? ',' : '';
+    const parts = [
+      `${JSON.stringify(reply).slice(0, -1)},"rows":[`,
+      published.json,
+      separator,
+      own.json,
+      ']}',
+    ];
     return new RawReply(
-      `${JSON.stringify(reply).slice(0, -1)},"rows":[${published.json}${separator}${own.json}]}`,
+      Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part) : part))),
     );
   });
 }

@@ -1,10 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
-import type { Sql } from '../../platform/database/index.ts';
+import type { Engine } from '../../platform/database/engine.ts';
 import { rowAsJson } from './encoding.ts';
 
 export interface Page {
   /** Rows as JSON, joined by commas. */
-  json: string;
+  json: string | Uint8Array;
   /** The version to continue from. */
   reached: number;
 }
@@ -18,20 +18,22 @@ export interface PageRequest {
 
 /** One statement is one snapshot. A page holds a row at most once, so the order inside it does not matter. */
 async function pullPage(
-  db: Sql,
+  db: Engine,
   source: RawBuilder<unknown>,
   { after, head, limit }: PageRequest,
 ): Promise<Page> {
   if (after >= head) return { json: '', reached: after };
-  const { rows } = await sql<{ json: string | null; reached: number | null }>`
-    select string_agg(json, ',') as json, max(version) as reached
-    from (select ${rowAsJson} as json, version from ${source} version > ${after} order by version limit ${limit}) as page
-  `.execute(db);
+  // PostgreSQL expects few rows at high versions. If it could see the limit, it would sort all the rest for each page.
+  const hiddenLimit = sql`(select cast(${limit} as integer))`;
+  const { rows } = await sql<{ json: Page['json'] | null; reached: number | null }>`
+    select ${db.undecoded(sql`string_agg(json, ',')`)} as json, max(version) as reached
+    from (select ${rowAsJson} as json, version from ${source} version > ${after} order by version limit ${hiddenLimit}) as page
+  `.execute(db.read);
   return { json: rows[0]?.json ?? '', reached: rows[0]?.reached ?? head };
 }
 
-export const pullOwn = (db: Sql, memberId: string, request: PageRequest): Promise<Page> =>
+export const pullOwn = (db: Engine, memberId: string, request: PageRequest): Promise<Page> =>
   pullPage(db, sql`member_rows where member_id = ${memberId} and`, request);
 
-export const pullPublished = (db: Sql, request: PageRequest): Promise<Page> =>
+export const pullPublished = (db: Engine, request: PageRequest): Promise<Page> =>
   pullPage(db, sql`published_rows where`, request);

@@ -30,6 +30,8 @@ export interface Engine {
   readonly lockingRows: RawBuilder<unknown>;
   /** Any number of rows as a table named `given`, with SQL that does not depend on that number. */
   given<Row extends object>(columns: ColumnTypes<Row>, rows: readonly Row[]): AliasedRawBuilder<Row, 'given'>;
+  /** Long text that is only passed on: as UTF-8 bytes, where the driver can skip making a string of it. */
+  undecoded(text: RawBuilder<string>): RawBuilder<string | Uint8Array>;
   /** Makes the database itself refuse an operation on a table. For migrations. */
   forbid(db: Sql, table: string, operation: 'update' | 'delete'): Promise<void>;
   /** Whether a `commit` failed on the data that it met, and so wrote nothing. */

@@ -112,6 +112,7 @@ export function openPostgres(connectionString: string): Engine {
         'given',
       );
     },
+    undecoded: (text) => text,
     async forbid(tx, table, operation) {
       await sql`create or replace function refuse_change() returns trigger language plpgsql
         as $$ begin raise exception '% is append-only', tg_table_name; end $$`.execute(tx);

@@ -81,6 +81,7 @@ export function openSqlite(file: string): Engine {
       const values = JSON.stringify(rows.map((row) => names.map((name) => row[name])));
       return sql<(typeof rows)[number]>`(select ${sql.raw(fields)} from jsonb_each(${values}))`.as('given');
     },
+    undecoded: (text) => sql`cast(${text} as blob)`,
     async forbid(db, table, operation) {
       await sql
         .raw(
