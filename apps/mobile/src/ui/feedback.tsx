@@ -103,11 +103,11 @@ export function ProgressBar({
   );
 }
 
-export function Skeleton(): ReactElement {
+export function Skeleton({ heights = [120, 72, 72] }: { heights?: number[] }): ReactElement {
   const backgroundColor = useColors().sunken;
   return (
     <Stack accessible role="progressbar" aria-label={t('Loading', '불러오는 중')}>
-      {[120, 72, 72].map((height, index) => (
+      {heights.map((height, index) => (
         <View key={index} style={{ height, borderRadius: radius.card, backgroundColor }} />
       ))}
     </Stack>

@@ -8,6 +8,8 @@ interface Props<Item> {
   items: Item[];
   renderItem: (item: Item) => ReactElement;
   header: ReactElement;
+  /** Roughly, for a tall header, so that no rows are drawn behind it. */
+  headerHeight?: number;
   onEndReached: () => void;
 }
 
@@ -16,6 +18,7 @@ export default function LongListView<Item extends { id: string }>({
   items,
   renderItem,
   header,
+  headerHeight,
   onEndReached,
 }: Props<Item>): ReactElement {
   return (
@@ -24,6 +27,7 @@ export default function LongListView<Item extends { id: string }>({
       extraData={renderItem}
       keyExtractor={(item) => item.id}
       estimatedItemSize={68}
+      estimatedHeaderSize={headerHeight}
       recycleItems={false}
       maintainVisibleContentPosition={false}
       tabIndex={0}

@@ -33,6 +33,8 @@ import RecordSheet from './record-sheet';
 
 /** How far back the latest reading looks for one of its kind. */
 const COMPARED_AMONG = 20;
+/** Roughly, of the card with the chart. */
+const CARD_HEIGHT = 440;
 
 const RecordRow = memo(function RecordRow({
   row,
@@ -79,28 +81,45 @@ const RecordRow = memo(function RecordRow({
   );
 });
 
+const TypeTabs = memo(function TypeTabs({ type }: { type: MeasurementType }): ReactElement {
+  return (
+    <Chips
+      bare
+      label={t('Type', '종류')}
+      options={typeOptions(usePreferences())}
+      value={type}
+      onChange={(chosen) => router.setParams({ type: chosen })}
+    />
+  );
+});
+
+/** It follows the store by itself, so a new row need not wait for it to be drawn. */
+const Trend = memo(function Trend({ type }: { type: MeasurementType }): ReactElement {
+  return (
+    <RecordChart
+      type={type}
+      footer={type === 'medication' ? (days) => <Adherence days={days} /> : undefined}
+    />
+  );
+});
+
 function RecordList({
-  tabs,
   type,
   onEdit,
 }: {
-  tabs: ReactElement;
   type: MeasurementType;
   onEdit: (row: Stored<Measurement>) => void;
 }): ReactElement {
   const { data: rows, isLoading, more } = useGrowingRows(measurements, type);
   const latest = rows[0]?.data;
   const header = isLoading ? (
-    <Skeleton />
+    <Skeleton heights={[CARD_HEIGHT]} />
   ) : (
     <Card>
       {latest ? (
         <>
           <Latest record={latest} earlier={rows.slice(1, COMPARED_AMONG).map(({ data }) => data)} />
-          <RecordChart
-            type={type}
-            footer={type === 'medication' ? (days) => <Adherence days={days} /> : undefined}
-          />
+          <Trend type={type} />
         </>
       ) : (
         <EmptyState
@@ -128,10 +147,11 @@ function RecordList({
       items={rows}
       header={
         <>
-          {tabs}
+          <TypeTabs type={type} />
           {header}
         </>
       }
+      headerHeight={CARD_HEIGHT}
       onEndReached={more}
       renderItem={(row) => <RecordRow row={row} onEdit={onEdit} />}
     />
@@ -139,8 +159,8 @@ function RecordList({
 }
 
 export default function RecordsScreen(): ReactElement {
-  const options = typeOptions(usePreferences());
   const asked = useLocalSearchParams<{ type?: string }>().type;
+  const options = typeOptions(usePreferences());
   const type = (options.find(({ value }) => value === asked) ?? options[0])?.value ?? 'bp';
   const [sheet, setSheet] = useState<{ editing?: Stored<Measurement> }>();
   const name = typeNames()[type];
@@ -163,20 +183,7 @@ export default function RecordsScreen(): ReactElement {
         />
       }
     >
-      <RecordList
-        key={type}
-        tabs={
-          <Chips
-            bare
-            label={t('Type', '종류')}
-            options={options}
-            value={type}
-            onChange={(chosen) => router.setParams({ type: chosen })}
-          />
-        }
-        type={type}
-        onEdit={(editing) => setSheet({ editing })}
-      />
+      <RecordList key={type} type={type} onEdit={(editing) => setSheet({ editing })} />
       {sheet && <RecordSheet type={type} editing={sheet.editing} onClose={() => setSheet(undefined)} />}
     </Screen>
   );
