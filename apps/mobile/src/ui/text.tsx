@@ -1,5 +1,5 @@
 import { createContext, use, type ReactElement } from 'react';
-import { Text as NativeText, Platform, View, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, Platform, StyleSheet, View, type TextProps, type TextStyle } from 'react-native';
 import { useColors, type Color } from './theme';
 
 /** Size, line height and the most growth. Text that is large already grows less, as the phones' own does. */
@@ -24,6 +24,25 @@ export function fontOf(size: TextSize, growth: number = SIZES[size][2]): TextSty
   return { fontSize, lineHeight, fontVariant: ['tabular-nums'] } as TextStyle;
 }
 
+const sized = (size: TextSize): TextStyle => ({
+  ...fontOf(size),
+  flexShrink: 1,
+  minWidth: 0,
+  maxWidth: '100%',
+});
+
+/** A browser gets these as classes, which cost far less to draw than inline styles. */
+const styles = StyleSheet.create({
+  small: sized('small'),
+  body: sized('body'),
+  heading: sized('heading'),
+  title: sized('title'),
+  figure: sized('figure'),
+  regular: { fontWeight: '400' },
+  bold: { fontWeight: '600' },
+  centered: { textAlign: 'center' },
+});
+
 interface Props extends TextProps {
   size?: TextSize;
   color?: Color;
@@ -33,16 +52,15 @@ interface Props extends TextProps {
 
 export function Text({ size = 'body', color = 'text', bold, centered, style, ...rest }: Props): ReactElement {
   const isBold = bold ?? (size !== 'small' && size !== 'body');
-  const look: TextStyle = {
-    color: useColors()[color],
-    fontWeight: isBold ? '600' : '400',
-    textAlign: centered ? 'center' : undefined,
-    flexShrink: 1,
-    minWidth: 0,
-    maxWidth: '100%',
-  };
   const growth = Math.min(SIZES[size][2], use(MostGrowth));
-  return <NativeText {...rest} maxFontSizeMultiplier={growth} style={[fontOf(size, growth), look, style]} />;
+  const look = [
+    styles[size],
+    growth < SIZES[size][2] && fontOf(size, growth),
+    isBold ? styles.bold : styles.regular,
+    centered && styles.centered,
+    { color: useColors()[color] },
+  ];
+  return <NativeText {...rest} maxFontSizeMultiplier={growth} style={[look, style]} />;
 }
 
 export const Caption = (props: Props): ReactElement => <Text size="small" color="muted" {...props} />;

@@ -16,6 +16,9 @@ export const REFUSED_EDITS = { name: ':refused' };
 /** Milliseconds that work which follows an edit leaves to the screen. */
 export const AFTER_PAINT = 30;
 
+const pause = (milliseconds: number): Promise<void> =>
+  new Promise((resolve) => setTimeout(resolve, milliseconds));
+
 function touchedBy({ source, collections }: StoreEvent): QueryFilters {
   return {
     predicate: ({ meta }) =>
@@ -37,12 +40,14 @@ export function createDataSource(store: LocalStore, api: Api, accountId: string)
     // Invalidating alone would let a first read that is under way stand.
     // Plain rows are read first: they are what the member has just changed, and cost the least.
     void queries.cancelQueries(touched).then(async () => {
+      // React first draws what the edit itself changed, such as a sheet that closes.
+      await pause(0);
       await Promise.all([
         queries.invalidateQueries({ ...touched, refetchType: 'none' }),
         queries.refetchQueries({ ...touched, queryKey: ['store', 'rows'] }),
         queries.refetchQueries({ ...touched, queryKey: ['store', 'row'] }),
       ]);
-      await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT));
+      await pause(AFTER_PAINT);
       await queries.refetchQueries({ ...touched, stale: true });
     });
   });
