@@ -60,7 +60,7 @@ export const FORMS: Screen[] = [
   on('deletions', 'confirm', tap(/Complete now|지금 삭제/)),
   on('missions', 'templates', tap(/template|템플릿/)),
   on('foods', 'menu', giveMenu(MENU), until(/^Soup$/)),
-  on('foods', 'encoding', giveMenu(Buffer.from('Name,Carbs\n\xb9\xe4,1\n', 'latin1')), (page) =>
+  on('foods', 'encoding', giveMenu(Buffer.from('Name,Carbs\nCaf\xe9,1\n', 'latin1')), (page) =>
     page.getByRole('heading', { level: 2 }).waitFor(),
   ),
   on('foods', 'no-match', (page) => page.getByRole('searchbox').fill('zzz')),

@@ -16,16 +16,3 @@ export const encodingQuestion: Localized = {
   en: 'In which language was the file saved?',
   ko: '어떤 언어로 저장한 파일인가요?',
 };
-
-/** The product's two languages as Excel saves them: runs of common Hangul, or an accent or sign here and there. */
-const RUNS: [Encoding, RegExp][] = [
-  ['windows-949', /^(?:[\xA1-\xC8][\xA1-\xFE])+$/],
-  ['windows-1252', /^.[\xC0-\xFF]?$/],
-];
-
-/** Takes a byte per character. Undefined if both fit or neither does, where a detecting library would guess. */
-export function onlyFittingEncoding(bytes: string): Encoding | undefined {
-  const runs = bytes.match(/[\x80-\xFF]{1,100}/g) ?? [];
-  const [fitting, another] = RUNS.filter(([, pattern]) => runs.every((run) => pattern.test(run)));
-  return another ? undefined : fitting?.[0];
-}

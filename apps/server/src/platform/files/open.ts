@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { readFile, stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
-import { encodings, onlyFittingEncoding, type Encoding } from '@campus/domain/encodings';
+import { encodings, type Encoding } from '@campus/domain/encodings';
 import { importLimits, UnreadableFile } from '@campus/domain/imports';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import yauzl from 'yauzl';
@@ -29,8 +29,6 @@ function decodeText(bytes: Buffer, encoding: Encoding | undefined): string {
   const lostLetters = text.includes(UNREADABLE_LETTER) && !bytes.includes(UNREADABLE_LETTER);
   // A file with a zero byte, such as a PDF, is not text in any of the encodings on offer.
   if (!lostLetters || encoding || bytes.includes(0)) return text;
-  const fitting = onlyFittingEncoding(bytes.toString('latin1'));
-  if (fitting) return legacyHookDecode(bytes, fitting);
   throw new UnreadableFile('question', 'The file is not in UTF-8, and does not say which encoding it has.', {
     about: 'encoding',
     options: [...encodings],
