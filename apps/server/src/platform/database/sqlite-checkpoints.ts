@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { SqliteConnection } from '@campus/sync';
 import type { Sql } from './tables.ts';
 
-const LOOK_AFTER_MS = 200;
+const LOOK_AFTER_MS = 10;
 /** In pages of the write-ahead log. */
-const [DUE, SMALL_REST, LONGEST_LOG] = [4000, 500, 250_000];
+const [SMALLEST_STEP, SMALL_REST, LONG_LOG, LONGEST_LOG] = [100, 500, 4000, 250_000];
 
 interface Progress {
   log: number;
@@ -18,8 +18,9 @@ export interface Checkpoints {
 }
 
 /**
- * Copies the write-ahead log into the database on another connection, so that writes go on meanwhile. The log
- * starts over only when nothing is left to copy, so the writer itself copies the last few pages.
+ * Copies the write-ahead log into the database on another connection, so that writes go on meanwhile, and in small
+ * steps, since a commit waits for the same disk. The log starts over only when nothing is left to copy, so the
+ * writer itself copies the last few pages of a long one.
  */
 export function backgroundCheckpoints(writer: Sql, background: () => SqliteConnection): Checkpoints {
   let timer: NodeJS.Timeout | undefined;
@@ -31,16 +32,13 @@ export function backgroundCheckpoints(writer: Sql, background: () => SqliteConne
   }
 
   async function catchUp(): Promise<void> {
-    let { log, checkpointed } = await onWriter('noop');
-    if (log < DUE || log === checkpointed) return;
-    while (log - checkpointed > SMALL_REST && log < LONGEST_LOG) {
-      const before = checkpointed;
-      await background().query('pragma wal_checkpoint(passive)', []);
-      ({ log, checkpointed } = await onWriter('noop'));
-      // A long read, such as a backup, still needs the old pages.
-      if (checkpointed <= before) return;
-    }
-    await onWriter('passive');
+    const before = await onWriter('noop');
+    if (before.log - before.checkpointed < SMALLEST_STEP) return;
+    await background().query('pragma wal_checkpoint(passive)', []);
+    const { log, checkpointed } = await onWriter('noop');
+    // A long read, such as a backup, still needs the old pages.
+    if (checkpointed <= before.checkpointed || log < LONG_LOG) return;
+    if (log - checkpointed <= SMALL_REST || log >= LONGEST_LOG) await onWriter('passive');
   }
 
   function start(): void {

@@ -22,7 +22,7 @@ export function openSqlite(file: string): Engine {
   const connections = {
     read: connectSqlite({
       path: file,
-      pragmas: `pragma journal_mode = wal; pragma query_only = on; pragma cache_size = -16000`,
+      pragmas: 'pragma journal_mode = wal; pragma query_only = on',
     }),
     register: connectSqlite({
       path: join(file, '../register.sqlite'),
@@ -30,7 +30,7 @@ export function openSqlite(file: string): Engine {
     }),
     writer: connectOnThread({
       path: file,
-      pragmas: `${DURABLE}; pragma cache_size = -32000; pragma temp_store = memory;
+      pragmas: `${DURABLE}; pragma cache_size = -16000; pragma temp_store = memory;
         pragma wal_autocheckpoint = 0; pragma journal_size_limit = 64000000`,
     }),
   };
