@@ -1,4 +1,5 @@
 import { CommandError, type Command } from './platform/command.ts';
+import { restartWithSmallHeap } from './platform/heap.ts';
 
 const commands: Record<string, { usage: string; load(): Promise<Command> }> = {
   demo: {
@@ -38,6 +39,7 @@ const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
 if (command && args.some((arg) => ['--help', '-h'].includes(arg))) {
   console.log(`campus-health ${name}  ${command.usage}`);
 } else if (command) {
+  if (name === 'serve') restartWithSmallHeap();
   try {
     await (await command.load()).run(args);
   } catch (error) {
