@@ -6,6 +6,8 @@ export interface Job {
   name: string;
   /** A cron pattern, in the campus's time zone. */
   schedule: string;
+  /** For one that holds up writes, which a restart by day must not set off. */
+  waitsForSchedule?: boolean;
   run(context: Context): Promise<void>;
 }
 
@@ -30,19 +32,20 @@ async function runAndNote(context: Context, job: Job): Promise<void> {
     .catch(failed);
 }
 
-/** Runs every job now, to catch up after downtime, and then on its schedule. Gives the way to stop. */
+/** Runs the jobs now, to catch up after downtime, and then on their schedules. Gives the way to stop. */
 export function scheduleJobs(context: Context): () => Promise<void> {
   const running = new Set<Promise<void>>();
-  const crons = jobsOf(context).map(
-    (job) =>
-      new Cron(job.schedule, { protect: true, timezone: context.config.CAMPUS_TIME_ZONE }, async () => {
-        const run = runAndNote(context, job);
-        running.add(run);
-        await run;
-        running.delete(run);
-      }),
-  );
-  for (const cron of crons) void cron.trigger();
+  const options = { protect: true, timezone: context.config.CAMPUS_TIME_ZONE };
+  const crons = jobsOf(context).map((job) => {
+    const cron = new Cron(job.schedule, options, async () => {
+      const run = runAndNote(context, job);
+      running.add(run);
+      await run;
+      running.delete(run);
+    });
+    if (!job.waitsForSchedule) void cron.trigger();
+    return cron;
+  });
   return async () => {
     for (const cron of crons) cron.stop();
     await Promise.all(running);

@@ -32,7 +32,7 @@ export const deletionFeature: Feature = {
   afterRestore: followRegister,
   jobs: [
     { name: 'purge', schedule: '*/10 * * * *', run: followRegister },
-    { name: 'compact', schedule: '15 4 * * *', run: compactAfterPurges },
+    { name: 'compact', schedule: '15 4 * * *', waitsForSchedule: true, run: compactAfterPurges },
     { name: 'retire-unproven', schedule: '30 9 * * *', run: retireUnproven },
   ],
   endpoints(context) {
