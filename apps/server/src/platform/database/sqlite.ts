@@ -22,7 +22,7 @@ export function openSqlite(file: string): Engine {
   const connections = {
     read: connectSqlite({
       path: file,
-      pragmas: 'pragma journal_mode = wal; pragma query_only = on',
+      pragmas: 'pragma journal_mode = wal; pragma query_only = on; pragma cache_size = -8000',
     }),
     register: connectSqlite({
       path: join(file, '../register.sqlite'),
