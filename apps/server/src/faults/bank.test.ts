@@ -35,7 +35,7 @@ const RARE_REFUSALS = ['too_many_coupons', 'coupon_expired', 'mission_ended', 'n
 /** A server with its own connections. Campus time races ahead, while sign-ins stay fresh on the real clock. */
 async function openServer(campus: TestCampus, clock: TestClock, weaken: (db: Database) => unknown) {
   const context = await openCampus({ ...campus.context, clock });
-  weaken(context.db);
+  await weaken(context.db);
   const app = await createHttpServer(context);
   onTestFinished(() => app.close().then(() => context.db.close()));
   return { context, as: (headers) => createApi(injecting(app, headers)) };
@@ -131,7 +131,14 @@ test('balances equal the ledger, stock is conserved, and nothing pays twice', as
 });
 
 /** Every member seems unchanged since being read, so that a lost update goes through. */
-function withoutVersionCheck(db: Database): void {
+async function withoutVersionCheck(db: Database): Promise<void> {
+  const withoutKeyOnVersion = [
+    'create table unkeyed as select * from member_rows',
+    'drop table member_rows',
+    'alter table unkeyed rename to member_rows',
+    'create unique index rows_by_id on member_rows (member_id, collection, id)',
+  ];
+  if (!ON_POSTGRES) for (const statement of withoutKeyOnVersion) await sql.raw(statement).execute(db.writer);
   const { given } = db;
   db.lockingRows = sql``;
   db.given = (columns, rows) =>
@@ -142,9 +149,9 @@ function withoutVersionCheck(db: Database): void {
 }
 
 /** A write's statements still run in order, but each commits by itself. */
-function withoutTransactions(db: Database): void {
+async function withoutTransactions(db: Database): Promise<void> {
   const dialect = new (ON_POSTGRES ? PostgresDialect : SqliteDialect)({});
-  withoutVersionCheck(db);
+  await withoutVersionCheck(db);
   commitThroughWrite(db);
   db.write = (work) => {
     let last: Promise<unknown> = Promise.resolve();
@@ -168,8 +175,8 @@ test('the bank test fails without transactions', async () => {
 });
 
 test.skipIf(!ON_POSTGRES)('the bank test fails without row locks', async () => {
-  const { problems } = await runBank(600, (db) => {
-    withoutVersionCheck(db);
+  const { problems } = await runBank(600, async (db) => {
+    await withoutVersionCheck(db);
     db.forUpdate = (query) => query;
   });
   expect(problems).not.toEqual([]);

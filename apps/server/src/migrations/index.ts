@@ -12,3 +12,4 @@ export { up as m010_totals } from './010-totals.ts';
 export { up as m011_allowances } from './011-allowances.ts';
 export { up as m012_record_slots } from './012-record-slots.ts';
 export { up as m013_waiting_rows } from './013-waiting-rows.ts';
+export { up as m014_rows_by_member } from './014-rows-by-member.ts';

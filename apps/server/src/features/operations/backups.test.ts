@@ -49,6 +49,8 @@ async function oldDatabase(postgres) {
     sql`insert into members (id, email, created_at, proven_at, last_seen_at) values ('m', 'm@example.edu', 0, 0, 0)`,
     sql`insert into ledger values ('m', 'record', 'a', 2, '2027-01-03', 0),
       ('m', 'record', 'b', 2, '2027-01-04', 0), ('m', 'record', 'c', 2, '2027-01-04', 0)`,
+    sql`insert into member_rows values ('m', 'measurements', 'a', 2, 20, 'weight', 7, '{"value1":70}', 'phone'),
+      ('m', 'measurements', 'b', 1, 10, '', 0, null, 'laptop')`,
     sql`insert into stores values ('cafe', 'Café', 'published')`,
     sql`insert into coupons values ('cup', 'cafe', 'Cup', 1, 100, 7, 'published', 0)`,
     ...['x', 'y'].map(
@@ -64,6 +66,15 @@ async function expectCounted({ read }) {
   const { rows } = await sql`select record_day, record_slots, used from members, store_sales`.execute(read);
   expect(rows).toEqual([{ record_day: '2027-01-04', record_slots: 2, used: 2 }]);
 }
+
+test('an upgrade keeps every row of a member, deleted ones too, and counts what came before it', async () => {
+  const { db } = await oldDatabase(TEST_DATABASE_URL);
+  const memberRows = () => db.read.selectFrom('member_rows').selectAll().orderBy('id').execute();
+  const before = await memberRows();
+  await migrate(db, { ...migrations });
+  expect([before.length, await memberRows()]).toEqual([2, before]);
+  await expectCounted(db);
+});
 
 test.skipIf(!TEST_DATABASE_URL)(
   'a dump from before an upgrade restores over the upgraded database',
