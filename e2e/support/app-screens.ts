@@ -31,7 +31,7 @@ const give =
 const closed: Step = (page) => page.getByRole('dialog').waitFor({ state: 'detached' });
 const sheet = (opener: RegExp) => steps(tap(opener), until('dialog'));
 const log = sheet(/Log a measure|기록하기/);
-export const save = tap(/^(Save|저장)$/);
+const save = tap(/^(Save|저장)$/);
 const addFood = (name: string) => steps(type(name), tap(/GI/));
 const addSchedule = (name: string) =>
   steps(

@@ -17,7 +17,7 @@ export const steps =
   async (page) => {
     for (const step of all) await step(page);
   };
-export const submit: Step = (page) => page.locator('[type=submit]').click();
+const submit: Step = (page) => page.locator('[type=submit]').click();
 export const untilSaid: Step = (page) => page.getByRole('alert').first().waitFor();
 export const until =
   (text: RegExp): Step =>
