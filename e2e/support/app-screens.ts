@@ -95,7 +95,7 @@ export const RECORDS: Screen[] = [
   ['simulator-comparison', '', tap(/→/)],
   ['simulator-saved', '/simulator', until('heading', /Saved runs|저장된 실행/)],
   [
-    'attention',
+    'attention-refused',
     '/',
     steps(
       sendFromTheFuture,
