@@ -62,6 +62,8 @@ async function oldDatabase(postgres) {
   return { db, env };
 }
 
+const memberRows = ({ read }) => read.selectFrom('member_rows').selectAll().orderBy('version').execute();
+
 async function expectCounted({ read }) {
   const { rows } = await sql`select record_day, record_slots, used from members, store_sales`.execute(read);
   expect(rows).toEqual([{ record_day: '2027-01-04', record_slots: 2, used: 2 }]);
@@ -69,10 +71,9 @@ async function expectCounted({ read }) {
 
 test('an upgrade keeps every row of a member, deleted ones too, and counts what came before it', async () => {
   const { db } = await oldDatabase(TEST_DATABASE_URL);
-  const memberRows = () => db.read.selectFrom('member_rows').selectAll().orderBy('id').execute();
-  const before = await memberRows();
+  const before = await memberRows(db);
   await migrate(db, { ...migrations });
-  expect([before.length, await memberRows()]).toEqual([2, before]);
+  expect([before.length, await memberRows(db)]).toEqual([2, before]);
   await expectCounted(db);
 });
 
@@ -90,11 +91,17 @@ test.skipIf(!TEST_DATABASE_URL)(
 );
 
 test.skipIf(!TEST_DATABASE_URL)(
-  'an upgraded SQLite database moves with what the upgrade counted',
+  'an upgraded SQLite database moves with every page of its rows and what the upgrade counted',
   async () => {
     const [from, to] = [await oldDatabase(''), await emptyDatabase(TEST_DATABASE_URL)];
     for (const { db } of [from, to]) await migrate(db, { ...migrations });
+    await sql`with recursive counted (n) as (select 3 union all select n + 1 from counted where n < 1200)
+      insert into member_rows select 'm', 'measurements', 'r' || n, n, 1, '', 0, '{}', 'phone' from counted`.execute(
+      from.db.writer,
+    );
     await copyDatabase(from.db, to.db);
+    expect(await memberRows(to.db)).toHaveLength(1200);
+    expect(await memberRows(to.db)).toEqual(await memberRows(from.db));
     await expectCounted(to.db);
   },
 );

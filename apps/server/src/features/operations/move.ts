@@ -4,7 +4,24 @@ import type { Database } from '../../platform/database/index.ts';
 
 const ROWS_PER_STATEMENT = 500;
 
-type AnyTables = Kysely<Record<string, Record<string, unknown>>>;
+type AnyRow = Record<string, unknown>;
+type AnyTables = Kysely<Record<string, AnyRow>>;
+
+async function* pagesOf(from: AnyTables, table: string): AsyncGenerator<AnyRow[]> {
+  const { rows: primaryKey } = await sql<{ name: string }>`
+    select name from pragma_table_info(${table}) where pk > 0 order by pk`.execute(from);
+  const key = sql.join(primaryKey.map(({ name }) => sql.ref(name)));
+  for (let isUnread = sql`true`; ;) {
+    const { rows } = await sql<AnyRow>`
+      select * from ${sql.table(table)} where ${isUnread} order by ${key} limit ${ROWS_PER_STATEMENT}`.execute(
+      from,
+    );
+    const last = rows.at(-1);
+    if (!last) return;
+    yield rows;
+    isUnread = sql`(${key}) > (${sql.join(primaryKey.map(({ name }) => last[name]))})`;
+  }
+}
 
 /** Tables are copied in the order that they were made, so that each row's parents are there before it. */
 async function copyTables(from: AnyTables, to: AnyTables): Promise<number> {
@@ -15,18 +32,8 @@ async function copyTables(from: AnyTables, to: AnyTables): Promise<number> {
   );
   let copied = 0;
   for (const { name } of tables) {
-    for (let after = 0; ;) {
-      const { rows } = await sql<{
-        place: number;
-      }>`select rowid as place, * from ${sql.table(name)} where rowid > ${after} order by rowid limit ${ROWS_PER_STATEMENT}`.execute(
-        from,
-      );
-      if (rows.length === 0) break;
-      after = rows.at(-1)?.place ?? after;
-      await to
-        .insertInto(name)
-        .values(rows.map(({ place: _, ...row }) => row))
-        .execute();
+    for await (const rows of pagesOf(from, name)) {
+      await to.insertInto(name).values(rows).execute();
       copied += rows.length;
     }
   }
